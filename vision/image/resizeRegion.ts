@@ -1,0 +1,20 @@
+/** Crops and resizes a decoded image. */
+import sharp from 'sharp';
+import type { DecodedImage, ImageRegion } from '../types';
+
+/** Stretches `region`, which has integer bounds inside `image`, to `width` by `height` pixels. */
+export async function resizeRegion(
+  image: DecodedImage,
+  region: ImageRegion,
+  width: number,
+  height: number,
+): Promise<DecodedImage> {
+  const pixels = await sharp(image.pixels, {
+    raw: { width: image.width, height: image.height, channels: 3 },
+  })
+    .extract(region)
+    .resize(width, height, { fit: 'fill', kernel: 'cubic' })
+    .raw()
+    .toBuffer();
+  return { width, height, pixels };
+}
