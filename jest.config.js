@@ -1,0 +1,45 @@
+/** Runs the app's tests under React Native's preset, and the acceptance tests on both platforms. */
+const TRANSFORMED_PACKAGE_PREFIXES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  '@reduxjs',
+  '@rnmapbox',
+  'react-redux',
+  'immer',
+  'uuid',
+  'quick-lru',
+  'd3-',
+  'internmap',
+];
+
+function createProject(platform, testMatch) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    resolver: 'react-native-reanimated/jest/resolver',
+    haste: {
+      defaultPlatform: platform,
+      platforms: ['android', 'ios', 'native'],
+    },
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    testMatch,
+    setupFilesAfterEnv: ['<rootDir>/test/support/jestSetup.ts'],
+    transformIgnorePatterns: [
+      `node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`,
+    ],
+  };
+}
+
+const PLATFORM_TESTS = [
+  '<rootDir>/test/**/*.test.ts?(x)',
+  '<rootDir>/src/device/**/*.test.ts?(x)',
+];
+
+module.exports = {
+  testTimeout: 60000,
+  projects: [
+    createProject('ios', [...PLATFORM_TESTS, '<rootDir>/src/**/*.test.ts?(x)']),
+    createProject('android', PLATFORM_TESTS),
+  ],
+};
