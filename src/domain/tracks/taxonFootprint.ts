@@ -1,0 +1,23 @@
+/** Finds the footprint that a species without its own record inherits. */
+import type {
+  TaxonFootprint,
+  TaxonFootprintTable,
+} from '../../types/footprint';
+import type { SpeciesSummary } from '../../types/species';
+
+export type SpeciesTaxonomy = Pick<
+  SpeciesSummary,
+  'scientificName' | 'family' | 'order'
+>;
+
+/** Returns the entry of the lowest listed rank: genus, then family, then order. */
+export function findTaxonFootprint(
+  table: TaxonFootprintTable,
+  { scientificName, family, order }: SpeciesTaxonomy,
+): TaxonFootprint | null {
+  const genus = scientificName.slice(0, scientificName.indexOf(' '));
+  if (genus in table) {
+    return table[genus];
+  }
+  return family in table ? table[family] : table[order] ?? null;
+}
