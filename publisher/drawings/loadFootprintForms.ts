@@ -1,0 +1,55 @@
+/** Loads the footprint forms in content/drawings/footprints, keyed by file name. */
+import { z } from 'zod';
+import {
+  createFootDrawing,
+  isMeasuredPart,
+} from '../../src/domain/drawing/footDrawing';
+import { OUTLINE_PATTERN } from '../../src/domain/drawing/outline';
+import {
+  footprintPartKindSchema,
+  type FootprintForm,
+} from '../../src/types/drawing';
+import type { ContentSource } from '../content/contentSource';
+import { readJsonDirectory } from './readJsonDirectory';
+
+const partSchema = z.object({
+  kind: footprintPartKindSchema,
+  outline: z
+    .string()
+    .regex(
+      OUTLINE_PATTERN,
+      'expected 3 or more "x,y" points separated by single spaces',
+    ),
+});
+
+const footPartsSchema = z
+  .array(partSchema)
+  .refine(
+    parts => parts.some(isMeasuredPart),
+    'expected at least one part that is not a claw, dewclaw or hallux',
+  )
+  .transform(createFootDrawing);
+
+const formFileSchema = z.object({
+  label: z.string().min(1),
+  description: z.string().min(1),
+  front: footPartsSchema.optional(),
+  hind: footPartsSchema,
+});
+
+/** A biped's file omits `front`, which then resolves to its `hind` drawing. */
+export function loadFootprintForms(
+  source: ContentSource,
+): ReadonlyMap<string, FootprintForm> {
+  const files = readJsonDirectory(
+    source,
+    'drawings/footprints',
+    formFileSchema,
+  );
+  return new Map(
+    files.map(([key, form]) => [
+      key,
+      { key, ...form, front: form.front ?? form.hind },
+    ]),
+  );
+}
