@@ -6,7 +6,7 @@ import {
   type Gait,
   type Substrate,
 } from './observation';
-import type { PresenceLevel, SpeciesSummary } from './species';
+import type { SpeciesSummary } from './species';
 
 /** The outline classes that a beginner can tell apart. */
 export const FOOTPRINT_SHAPES = [
@@ -131,8 +131,6 @@ export interface FootprintMatch extends FootprintCandidate {
   foot: FootRecord;
   /** Share of the total score of all ranked candidates, from 0 to 1. */
   score: number;
-  /** Null when no location is selected. */
-  presenceLevel: PresenceLevel | null;
   matchedTraits: FootprintTrait[];
   mismatchedTraits: FootprintTrait[];
 }

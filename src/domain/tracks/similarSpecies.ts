@@ -1,0 +1,31 @@
+/** Lookups in the table of species whose footprints are easily confused. */
+import type { SimilarSpeciesPair } from '../../types/footprint';
+
+export interface SimilarSpecies {
+  speciesId: string;
+  decidingTrait: string;
+}
+
+export function listSimilarSpecies(
+  pairs: readonly SimilarSpeciesPair[],
+  speciesId: string,
+): SimilarSpecies[] {
+  return pairs
+    .filter(({ speciesIds }) => speciesIds.includes(speciesId))
+    .map(({ speciesIds: [firstId, secondId], decidingTrait }) => ({
+      speciesId: firstId === speciesId ? secondId : firstId,
+      decidingTrait,
+    }));
+}
+
+/** The order of the two ids does not matter. Null when the pair is not listed. */
+export function findDecidingTrait(
+  pairs: readonly SimilarSpeciesPair[],
+  firstSpeciesId: string,
+  secondSpeciesId: string,
+): string | null {
+  const similarSpecies = listSimilarSpecies(pairs, firstSpeciesId).find(
+    ({ speciesId }) => speciesId === secondSpeciesId,
+  );
+  return similarSpecies?.decidingTrait ?? null;
+}
