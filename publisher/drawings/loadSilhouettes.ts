@@ -1,0 +1,73 @@
+/** Resolves the silhouette of a species from content/silhouettes.csv. */
+import { z } from 'zod';
+import type { SpeciesSummary } from '../../src/types/species';
+import {
+  assertNoIssues,
+  ContentError,
+  type ContentIssue,
+} from '../content/ContentError';
+import type { ContentSource } from '../content/contentSource';
+import { textCell } from '../content/csvCells';
+import { readCsvTable, type CsvRow } from '../content/readCsvTable';
+
+const FILE_NAME = 'silhouettes.csv';
+
+const rowSchema = z.object({
+  taxon: textCell,
+  silhouette: textCell.toLowerCase(),
+});
+
+export type SilhouetteRow = CsvRow<z.infer<typeof rowSchema>>;
+type Taxonomy = Pick<
+  SpeciesSummary,
+  'scientificName' | 'family' | 'order' | 'type'
+>;
+
+interface SilhouetteTable {
+  rows: readonly SilhouetteRow[];
+  /** The most specific taxon wins: species, genus, family, order, then type. */
+  resolveKey(taxonomy: Taxonomy): string;
+}
+
+function indexRowsByTaxon(rows: SilhouetteRow[]): Map<string, SilhouetteRow> {
+  const rowsByTaxon = new Map<string, SilhouetteRow>();
+  const issues: ContentIssue[] = [];
+  for (const row of rows) {
+    const firstRow = rowsByTaxon.get(row.taxon.toLowerCase());
+    if (firstRow) {
+      const message = `taxon "${row.taxon}" duplicates row ${firstRow.rowNumber}`;
+      issues.push({ fileName: FILE_NAME, rowNumber: row.rowNumber, message });
+    } else {
+      rowsByTaxon.set(row.taxon.toLowerCase(), row);
+    }
+  }
+  assertNoIssues(issues);
+  return rowsByTaxon;
+}
+
+export function loadSilhouettes(source: ContentSource): SilhouetteTable {
+  const rows = readCsvTable(source, FILE_NAME, rowSchema);
+  const rowsByTaxon = indexRowsByTaxon(rows);
+
+  function resolveKey({
+    scientificName,
+    family,
+    order,
+    type,
+  }: Taxonomy): string {
+    const [genus] = scientificName.split(' ');
+    const taxa = [scientificName, genus, family, order, type];
+    const row = taxa
+      .map(taxon => rowsByTaxon.get(taxon.toLowerCase()))
+      .find(Boolean);
+    if (!row) {
+      const message = `no row matches ${scientificName}; add one for any of: ${taxa.join(
+        ', ',
+      )}`;
+      throw new ContentError([{ fileName: FILE_NAME, message }]);
+    }
+    return row.silhouette;
+  }
+
+  return { rows, resolveKey };
+}
