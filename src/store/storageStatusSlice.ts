@@ -43,6 +43,15 @@ export function selectIsLoaded(
   return state[name].loadStatus === 'loaded';
 }
 
+export function assertLoaded(state: RootState, name: CollectionName): void {
+  const { loadStatus } = state[name];
+  if (loadStatus !== 'loaded') {
+    throw new Error(
+      `${name}.loadStatus must be loaded, received ${loadStatus}`,
+    );
+  }
+}
+
 /** Excludes ids that a valid record has since replaced, as after a restore. */
 export function listQuarantinedIds(
   state: RootState,

@@ -1,0 +1,77 @@
+/** The journal's photo files. A file appears under its final name only when it is complete. */
+import { v4 as createUuid } from 'uuid';
+import type { FileSystemAdapter } from '../types/storage';
+
+/** Photo file name to the path of the temporary file that it is copied from. */
+export type PhotoSourcePaths = Readonly<Record<string, string>>;
+
+function getPhotoDirectory(fileSystem: FileSystemAdapter): string {
+  return `${fileSystem.documentDirectory}/journal-photos`;
+}
+
+export function createPhotoFileName(entryId: string): string {
+  return `${entryId}_${createUuid()}.jpg`;
+}
+
+export function getPhotoEntryId(fileName: string): string {
+  return fileName.split('_')[0];
+}
+
+export function getPhotoPath(
+  fileSystem: FileSystemAdapter,
+  fileName: string,
+): string {
+  return `${getPhotoDirectory(fileSystem)}/${fileName}`;
+}
+
+/** File name to size in bytes. */
+export async function readPhotoSizes(
+  fileSystem: FileSystemAdapter,
+): Promise<Map<string, number>> {
+  const files = await fileSystem.listFiles(getPhotoDirectory(fileSystem));
+  return new Map(files.map(file => [file.name, file.sizeBytes]));
+}
+
+export async function hasPhoto(
+  fileSystem: FileSystemAdapter,
+  fileName: string,
+): Promise<boolean> {
+  const path = getPhotoPath(fileSystem, fileName);
+  return (await fileSystem.getFileSize(path)) !== null;
+}
+
+export async function writePhoto(
+  fileSystem: FileSystemAdapter,
+  fileName: string,
+  writeContent: (temporaryPath: string) => Promise<void>,
+): Promise<void> {
+  const path = getPhotoPath(fileSystem, fileName);
+  const temporaryPath = `${path}.${createUuid()}.part`;
+  await fileSystem.createDirectory(getPhotoDirectory(fileSystem));
+  try {
+    await writeContent(temporaryPath);
+    await fileSystem.moveFile(temporaryPath, path);
+  } catch (error) {
+    await fileSystem.deletePath(temporaryPath);
+    throw error;
+  }
+}
+
+/** Skips photos that are already stored, so it can be repeated after a failure. */
+export async function copyPhotos(
+  fileSystem: FileSystemAdapter,
+  fileNames: readonly string[],
+  sourcePaths: PhotoSourcePaths,
+): Promise<void> {
+  for (const fileName of fileNames) {
+    if (await hasPhoto(fileSystem, fileName)) {
+      continue;
+    }
+    if (!Object.hasOwn(sourcePaths, fileName)) {
+      throw new Error(`sourcePaths has no path for missing photo ${fileName}`);
+    }
+    await writePhoto(fileSystem, fileName, temporaryPath =>
+      fileSystem.copyFile(sourcePaths[fileName], temporaryPath),
+    );
+  }
+}
