@@ -78,9 +78,11 @@ export class JournalSimulation {
     await this.store.dispatch(reconcilePhotos());
   }
 
-  /** Rethrows any error that was not injected. */
+  /** A failure can outlast its operation. Rethrows any error that was not injected. */
   async runOperation(operation: Operation): Promise<void> {
-    this.process.scheduleFailure(operation.failure);
+    if (operation.failure) {
+      this.process.scheduleFailure(operation.failure);
+    }
     await this.dispatchOperation(operation).catch(error => {
       if (!error.message.startsWith('Injected failure')) {
         throw error;

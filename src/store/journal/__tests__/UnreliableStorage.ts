@@ -8,6 +8,8 @@ export interface InjectedFailure {
   failureCount: number;
   /** How much of the first failing call takes effect. */
   effect: 'none' | 'partial' | 'complete';
+  /** When set, file operations keep working and are not counted. */
+  isKeyValueOnly?: boolean;
 }
 
 type Operation = (...parameters: unknown[]) => Promise<unknown>;
@@ -24,7 +26,7 @@ export class UnreliableStorage {
     };
   }
 
-  scheduleFailure(failure: InjectedFailure | null): void {
+  scheduleFailure(failure: InjectedFailure): void {
     this.failure = failure;
     this.stepCount = 0;
   }
@@ -56,6 +58,9 @@ export class UnreliableStorage {
     parameters: unknown[],
   ): Promise<unknown> {
     const { failure } = this;
+    if (failure?.isKeyValueOnly && name in this.storage.fileSystem) {
+      return runOperation(...parameters);
+    }
     const failureIndex = this.stepCount - (failure?.stepIndex ?? Infinity);
     this.stepCount += 1;
     if (!failure || failureIndex < 0 || failureIndex >= failure.failureCount) {

@@ -28,7 +28,8 @@ const operationArbitrary: fc.Arbitrary<Operation> = fc.record({
   removedPhotoCount: fc.nat(2),
   failure: fc.option(
     fc.record({
-      stepIndex: fc.nat(16),
+      stepIndex: fc.oneof(fc.nat(2), fc.nat(20)),
+      isKeyValueOnly: fc.boolean(),
       failureCount: fc.constantFrom(1, 2, 5, 100, Infinity),
       effect: fc.constantFrom(
         'none' as const,
@@ -36,7 +37,7 @@ const operationArbitrary: fc.Arbitrary<Operation> = fc.record({
         'complete' as const,
       ),
     }),
-    { freq: 3 },
+    { freq: 2 },
   ),
 });
 
