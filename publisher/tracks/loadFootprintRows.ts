@@ -16,15 +16,25 @@ import {
   textCell,
 } from '../content/csvCells';
 import { readCsvTable, type CsvRow } from '../content/readCsvTable';
-import { createRowIssue } from './createRowIssue';
+import { createRowIssue } from '../content/rowIssues';
 import { toeCountCell } from './toeCountCell';
 
 export const APPROXIMATE_SOURCE = 'approximate';
 
 const MAX_SIZE_MM = 700;
+const MAX_BOUNDS_RATIO = 4;
 const SPECIES_LEVEL_COLUMNS = ['gait', 'form', 'abundance'] as const;
 
 const sizeCell = numberCell.pipe(z.number().min(1).max(MAX_SIZE_MM));
+
+const sourceCell = textCell
+  .transform(text =>
+    text.toLowerCase() === APPROXIMATE_SOURCE ? APPROXIMATE_SOURCE : text,
+  )
+  .refine(
+    text => text === APPROXIMATE_SOURCE || z.httpUrl().safeParse(text).success,
+    `expected a web address or "${APPROXIMATE_SOURCE}"`,
+  );
 
 const footprintRowSchema = z.object({
   scientificName: textCell,
@@ -40,25 +50,28 @@ const footprintRowSchema = z.object({
   gait: createEnumCell(GAITS),
   form: textCell,
   abundance: createEnumCell(ABUNDANCES),
-  source: z.union([createEnumCell([APPROXIMATE_SOURCE]), z.httpUrl()], {
-    error: `expected a web address or "${APPROXIMATE_SOURCE}"`,
-  }),
+  source: sourceCell,
   citedDimensions: createListCell(createEnumCell(['length', 'width'])),
 });
 export type FootprintRow = CsvRow<z.output<typeof footprintRowSchema>>;
 
-function findRowIssues(row: FootprintRow): ContentIssue[] {
-  const messages: string[] = [];
-  if (row.lengthMinMm > row.lengthMaxMm) {
-    messages.push(
-      `lengthMinMm ${row.lengthMinMm} exceeds lengthMaxMm ${row.lengthMaxMm}`,
-    );
+function checkBounds(name: string, minMm: number, maxMm: number): string[] {
+  if (minMm > maxMm) {
+    return [`${name}MinMm ${minMm} exceeds ${name}MaxMm ${maxMm}`];
   }
-  if (row.widthMinMm > row.widthMaxMm) {
-    messages.push(
-      `widthMinMm ${row.widthMinMm} exceeds widthMaxMm ${row.widthMaxMm}`,
-    );
+  if (maxMm > minMm * MAX_BOUNDS_RATIO) {
+    return [
+      `${name}MaxMm ${maxMm} is over ${MAX_BOUNDS_RATIO} times ${name}MinMm ${minMm}`,
+    ];
   }
+  return [];
+}
+
+function checkRow(row: FootprintRow): ContentIssue[] {
+  const messages = [
+    ...checkBounds('length', row.lengthMinMm, row.lengthMaxMm),
+    ...checkBounds('width', row.widthMinMm, row.widthMaxMm),
+  ];
   const hasSource = row.source !== APPROXIMATE_SOURCE;
   const hasCitedDimension = row.citedDimensions.length > 0;
   if (hasSource !== hasCitedDimension) {
@@ -70,7 +83,7 @@ function findRowIssues(row: FootprintRow): ContentIssue[] {
 }
 
 /** Compares `row` with an earlier row of the same species. */
-function findPairIssues(
+function checkRowPair(
   row: FootprintRow,
   earlierRow: FootprintRow,
 ): ContentIssue[] {
@@ -103,8 +116,8 @@ export function loadFootprintRows(
   for (const row of readCsvTable(source, 'tracks.csv', footprintRowSchema)) {
     const earlierRows = rowsByName.get(row.scientificName) ?? [];
     issues.push(
-      ...findRowIssues(row),
-      ...earlierRows.flatMap(earlierRow => findPairIssues(row, earlierRow)),
+      ...checkRow(row),
+      ...earlierRows.flatMap(earlierRow => checkRowPair(row, earlierRow)),
     );
     rowsByName.set(
       row.scientificName,

@@ -6,7 +6,7 @@ import {
   type TaxonFootprintTable,
 } from '../../src/types/footprint';
 import { GAITS } from '../../src/types/observation';
-import { assertNoIssues, type ContentIssue } from '../content/ContentError';
+import { assertNoIssues } from '../content/ContentError';
 import type { ContentSource } from '../content/contentSource';
 import {
   createEnumCell,
@@ -15,7 +15,7 @@ import {
   textCell,
 } from '../content/csvCells';
 import { readCsvTable, type CsvRow } from '../content/readCsvTable';
-import { createRowIssue } from './createRowIssue';
+import { checkUniqueColumn, createRowIssue } from '../content/rowIssues';
 import { toeCountCell } from './toeCountCell';
 
 const taxonRowSchema = z.object({
@@ -43,18 +43,17 @@ function convertTaxonRow(row: TaxonRow): TaxonFootprint | null {
 export function loadTaxonFootprints(
   source: ContentSource,
 ): TaxonFootprintTable {
-  const table: Record<string, TaxonFootprint | null> = {};
-  const issues: ContentIssue[] = [];
-  for (const row of source.loadOnce(loadTaxonRows)) {
-    if (row.taxon in table) {
-      issues.push(createRowIssue(row, `taxon "${row.taxon}" is listed twice`));
-    }
-    table[row.taxon] = convertTaxonRow(row);
-    if (row.form !== null && table[row.taxon] === null) {
-      const message = `form "${row.form}" requires hindToeCount, claws and gait`;
-      issues.push(createRowIssue(row, message));
-    }
-  }
-  assertNoIssues(issues);
-  return table;
+  const rows = source.loadOnce(loadTaxonRows);
+  assertNoIssues([
+    ...checkUniqueColumn(rows, 'taxon'),
+    ...rows
+      .filter(row => row.form !== null && convertTaxonRow(row) === null)
+      .map(row =>
+        createRowIssue(
+          row,
+          `form "${row.form}" requires hindToeCount, claws and gait`,
+        ),
+      ),
+  ]);
+  return Object.fromEntries(rows.map(row => [row.taxon, convertTaxonRow(row)]));
 }

@@ -45,7 +45,8 @@ export type Abundance = z.infer<typeof abundanceSchema>;
 /** Whether a length includes the claws. */
 export const CLAW_CONVENTIONS = ['no', 'yes', 'unstated'] as const;
 
-export const MAX_TOE_COUNT = 5;
+export const TOE_COUNTS = [1, 2, 3, 4, 5] as const;
+export const MAX_TOE_COUNT = TOE_COUNTS.length;
 
 /** Equal bounds are one typical value. `isApproximate` marks an uncited figure. */
 const footprintDimensionSchema = z.object({

@@ -1,6 +1,7 @@
 /** Compares a measured length or width with a recorded size, on a logarithmic scale. */
 import type { FootprintDimension, FootprintQuery } from '../../types/footprint';
 import type { Substrate } from '../../types/observation';
+import { calculateTypicalSizeMm } from './footSize';
 
 /** Relative measurement error by substrate: soft substrates distort a footprint. */
 const SUBSTRATE_TOLERANCES: Record<Substrate, number> = {
@@ -23,14 +24,6 @@ const DEGREES_OF_FREEDOM = 5;
 export interface SizeComparison {
   likelihood: number;
   isWithinTolerance: boolean;
-}
-
-/** The geometric mean of the bounds. */
-export function calculateTypicalSizeMm({
-  minMm,
-  maxMm,
-}: FootprintDimension): number {
-  return Math.sqrt(minMm * maxMm);
 }
 
 /** The relative error of `measuredMm`, from the substrate and the ruler's uncertainty. */

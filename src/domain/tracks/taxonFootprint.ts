@@ -4,6 +4,7 @@ import type {
   TaxonFootprintTable,
 } from '../../types/footprint';
 import type { SpeciesSummary } from '../../types/species';
+import { getGenus } from '../species/taxonLookup';
 
 export type SpeciesTaxonomy = Pick<
   SpeciesSummary,
@@ -15,7 +16,7 @@ export function findTaxonFootprint(
   table: TaxonFootprintTable,
   { scientificName, family, order }: SpeciesTaxonomy,
 ): TaxonFootprint | null {
-  const genus = scientificName.slice(0, scientificName.indexOf(' '));
+  const genus = getGenus(scientificName);
   if (genus in table) {
     return table[genus];
   }

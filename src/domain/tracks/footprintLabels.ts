@@ -1,0 +1,53 @@
+/** User-facing text for footprint traits and sizes. */
+import type {
+  ClawFrequency,
+  FootprintDimension,
+  FootprintRecord,
+  FootprintShape,
+  FootRecord,
+} from '../../types/footprint';
+import type { UnitSystem } from '../../types/settings';
+import { FOOT_LABELS } from '../journal/trackLabels';
+import { formatMeasurementRange } from '../units/formatMeasurement';
+
+export const SHAPE_LABELS: Record<FootprintShape, string> = {
+  ovalPaw: 'Oval paw',
+  roundPaw: 'Round paw',
+  fanPaw: 'Fan of toes',
+  broadSole: 'Broad sole',
+  hand: 'Like a hand',
+  elongated: 'Long foot',
+  pointedHoof: 'Pointed split hoof',
+  bluntHoof: 'Blunt split hoof',
+  singleHoof: 'Single hoof',
+  columnar: 'Round stump',
+  birdToes: 'Bird toes',
+  webbed: 'Webbed',
+  splayed: 'Thin, splayed',
+};
+
+export const CLAW_LABELS: Record<ClawFrequency, string> = {
+  usually: 'Usually show',
+  sometimes: 'Sometimes show',
+  rarely: 'Rarely show',
+  never: 'None',
+};
+
+export function formatFootLabel(
+  record: FootprintRecord,
+  { foot }: FootRecord,
+): string {
+  return record.feet.length === 1 ? 'Foot' : `${FOOT_LABELS[foot]} foot`;
+}
+
+/** An uncited figure reads "approx.", and a single cited value reads "about". */
+export function formatDimension(
+  { minMm, maxMm, isApproximate }: FootprintDimension,
+  unitSystem: UnitSystem,
+): string {
+  const text = formatMeasurementRange(minMm, maxMm, 'footprintMm', unitSystem);
+  if (isApproximate) {
+    return `approx. ${text}`;
+  }
+  return minMm === maxMm ? `about ${text}` : text;
+}

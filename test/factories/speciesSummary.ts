@@ -1,0 +1,26 @@
+/** A species summary for tests. The defaults describe a red fox. */
+import type { SpeciesSummary } from '../../src/types/species';
+
+export function createSpeciesSummary(
+  overrides: Partial<SpeciesSummary> = {},
+): SpeciesSummary {
+  return {
+    id: 'vulpes-vulpes',
+    commonName: 'Red Fox',
+    scientificName: 'Vulpes vulpes',
+    type: 'mammal',
+    order: 'Carnivora',
+    family: 'Canidae',
+    diet: 'carnivore',
+    iucnStatus: 'LC',
+    continents: ['Europe'],
+    sizeMinCm: 55,
+    sizeMaxCm: 90,
+    isDomestic: false,
+    hasFullProfile: true,
+    habitat: 'forest',
+    silhouetteKey: 'fox',
+    pawIllustrationKey: 'red-fox',
+    ...overrides,
+  };
+}
