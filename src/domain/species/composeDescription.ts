@@ -1,0 +1,113 @@
+/** Composes a short profile's description from its recorded facts. */
+import type { Diet, Habitat, SpeciesType } from '../../types/species';
+import type { SpeciesProfile, SpeciesTrait } from '../../types/speciesProfile';
+import { CONTINENT_LABELS } from '../labels';
+
+export type DescriptionFacts = Pick<
+  SpeciesProfile,
+  | 'commonName'
+  | 'type'
+  | 'family'
+  | 'familyCommonName'
+  | 'isDomestic'
+  | 'iucnStatus'
+  | 'continents'
+  | 'countryNames'
+  | 'habitat'
+  | 'diet'
+  | 'traits'
+>;
+
+const TYPE_PHRASES: Record<SpeciesType, string> = {
+  mammal: 'a mammal',
+  bird: 'a bird',
+  reptile: 'a reptile',
+  amphibian: 'an amphibian',
+  fish: 'a fish',
+  insect: 'an insect',
+  other: 'an animal',
+};
+
+const HABITAT_PHRASES: Record<Habitat, string> = {
+  forest: 'lives mainly in forest or woodland',
+  grassland: 'lives mainly in grassland or savanna',
+  desert: 'lives mainly in desert',
+  mountain: 'lives mainly in mountains',
+  wetland: 'lives in or near water',
+  marine: 'lives at sea or on the coast',
+  polar: 'lives in polar regions',
+  farmland: 'lives close to people',
+};
+
+const DIET_PHRASES: Record<Diet, string> = {
+  carnivore: 'feeds mainly on other animals',
+  herbivore: 'takes mainly plant food',
+  omnivore: 'takes both plant and animal food',
+  insectivore: 'feeds mainly on insects or other invertebrates',
+  piscivore: 'feeds mainly on fish',
+};
+
+/** The habitat phrase covers the aquatic traits. */
+const TRAIT_PHRASES: Partial<Record<SpeciesTrait, string>> = {
+  arboreal: 'climbs in trees or bushes',
+  burrowing: 'burrows',
+  rockDwelling: 'keeps to rocks',
+  diurnal: 'is active mostly by day',
+  nocturnal: 'is active mostly from dusk to dawn',
+  migratory: 'migrates with the seasons',
+  partlyMigratory: 'migrates or wanders in part of its range',
+  venomous: 'is venomous',
+};
+
+function joinPhrases(phrases: readonly string[]): string {
+  return phrases.length > 1
+    ? `${phrases.slice(0, -1).join(', ')} and ${phrases[phrases.length - 1]}`
+    : phrases.join('');
+}
+
+function composeSentence(
+  predicates: readonly (string | null | undefined)[],
+): string | null {
+  const phrases = predicates.filter(phrase => typeof phrase === 'string');
+  return phrases.length > 0 ? `It ${joinPhrases(phrases)}.` : null;
+}
+
+function describeTaxonomy(facts: DescriptionFacts): string {
+  const typePhrase = facts.isDomestic
+    ? 'a domestic animal'
+    : TYPE_PHRASES[facts.type];
+  const familyPhrase = facts.familyCommonName
+    ? `${facts.familyCommonName} (${facts.family})`
+    : `family ${facts.family}`;
+  return `The ${facts.commonName} is ${typePhrase} of the ${familyPhrase}.`;
+}
+
+function describeDistribution(facts: DescriptionFacts): string | null {
+  const regionNames =
+    facts.countryNames.length > 0
+      ? facts.countryNames
+      : facts.continents.map(continent => CONTINENT_LABELS[continent]);
+  if (regionNames.length === 0) {
+    return null;
+  }
+  return facts.iucnStatus === 'EW'
+    ? `It is extinct in the wild, and once lived in ${joinPhrases(
+        regionNames,
+      )}.`
+    : `It is recorded in ${joinPhrases(regionNames)}.`;
+}
+
+export function composeDescription(facts: DescriptionFacts): string {
+  const { habitat, diet, traits } = facts;
+  return [
+    describeTaxonomy(facts),
+    describeDistribution(facts),
+    composeSentence([
+      habitat && HABITAT_PHRASES[habitat],
+      diet && DIET_PHRASES[diet],
+    ]),
+    composeSentence(traits.map(trait => TRAIT_PHRASES[trait])),
+  ]
+    .filter(sentence => sentence !== null)
+    .join(' ');
+}
