@@ -1,0 +1,70 @@
+/** Names and schemas of the park chunks, shared by the publisher and the app. */
+import { z } from 'zod';
+import { landscapeSchema } from '../../types/drawing';
+import { continentSchema } from '../../types/geography';
+import type { ParkIndex, ParkSummary } from '../../types/park';
+import {
+  createColumnSchema,
+  hasEqualColumnLengths,
+  isStringArray,
+} from '../catalog/columnarTable';
+
+export const PARK_CHUNK_NAMES = {
+  index: 'parks/index',
+  search: 'parks/search',
+  detailsPrefix: 'parks/details',
+  bySpeciesPrefix: 'parks/by-species',
+} as const;
+
+const textColumn = createColumnSchema(z.custom<string[]>(isStringArray));
+
+function createDegreesColumn(maxDegrees: number): z.ZodType<number[]> {
+  return createColumnSchema(
+    z.custom<number[]>(
+      values =>
+        Array.isArray(values) &&
+        values.every(
+          value => typeof value === 'number' && Math.abs(value) <= maxDegrees,
+        ),
+      `expected numbers within ±${maxDegrees}`,
+    ),
+  );
+}
+
+export const parkColumnsSchema = z.object({
+  id: textColumn,
+  name: textColumn,
+  country: textColumn,
+  continent: createColumnSchema(continentSchema.array()),
+  lat: createDegreesColumn(90),
+  lon: createDegreesColumn(180),
+  landscape: createColumnSchema(landscapeSchema.array()),
+  isFeatured: createColumnSchema(z.boolean().array()),
+});
+
+export const parkIndexChunkSchema = parkColumnsSchema
+  .refine(hasEqualColumnLengths, 'columns must have equal lengths')
+  .transform((columns): ParkIndex => {
+    const parks = columns.id.map((id, index) => ({
+      id,
+      name: columns.name[index],
+      country: columns.country[index],
+      continent: columns.continent[index],
+      lat: columns.lat[index],
+      lon: columns.lon[index],
+      landscape: columns.landscape[index],
+      isFeatured: columns.isFeatured[index],
+    }));
+    const parksById = new Map<string, ParkSummary>();
+    parks.forEach(park => parksById.set(park.id, park));
+    return { parks, parksById };
+  });
+
+const parkIndexesSchema = z.array(z.int().nonnegative());
+
+/** One species' parks, as indexes into `ParkIndex.parks`. No park is in both lists. */
+export const speciesParksRowSchema = z.object({
+  signature: parkIndexesSchema,
+  recorded: parkIndexesSchema,
+});
+export type SpeciesParksRow = z.infer<typeof speciesParksRowSchema>;

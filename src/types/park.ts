@@ -1,0 +1,78 @@
+/** A park's summary for lists, and the details that its page adds. */
+import { z } from 'zod';
+import type { Landscape } from './drawing';
+import type { Continent, Coordinates } from './geography';
+import type { SpeciesSummary } from './species';
+
+export const SURVEY_SOURCE_IDS = [
+  'npspecies',
+  'neocarn',
+  'team',
+  'ecl',
+  'mapppd',
+] as const;
+export type SurveySourceId = (typeof SURVEY_SOURCE_IDS)[number];
+
+export interface ParkSummary extends Coordinates {
+  id: string;
+  name: string;
+  country: string;
+  continent: Continent;
+  /** Selects the drawn picture. It is not a statement about the park. */
+  landscape: Landscape;
+  isFeatured: boolean;
+}
+
+export interface ParkIndex {
+  /** Featured parks first, then the rest, each sorted by name. */
+  parks: readonly ParkSummary[];
+  parksById: ReadonlyMap<string, ParkSummary>;
+}
+
+export const webUrlSchema = z
+  .string()
+  .regex(/^https?:\/\/\S+$/, 'expected an http or https URL');
+export const phoneNumberSchema = z
+  .string()
+  .regex(
+    /^\+[1-9]\d{6,14}$/,
+    'expected an E.164 number: "+", the country code, then digits only',
+  );
+
+export const parkDetailsSchema = z.object({
+  description: z.string(),
+  areaKm2: z.number().positive().nullable(),
+  establishedYear: z.int().nullable(),
+  isWorldHeritageSite: z.boolean(),
+  isPermitRequired: z.boolean(),
+  website: webUrlSchema.nullable(),
+  phone: phoneNumberSchema.nullable(),
+  email: z.email().nullable(),
+  wikipediaUrl: webUrlSchema.nullable(),
+  /** Signature species, in the editor's order. Only featured parks have them. */
+  speciesIds: z.array(z.string()),
+  recordedSpeciesIds: z.array(z.string()),
+  surveySourceIds: z.array(z.enum(SURVEY_SOURCE_IDS)),
+  videos: z.array(
+    z.object({
+      videoUrl: webUrlSchema,
+      title: z.string(),
+      channel: z.string().nullable(),
+    }),
+  ),
+});
+export type ParkDetails = z.infer<typeof parkDetailsSchema>;
+
+export type Park = ParkSummary & ParkDetails;
+
+export const EVIDENCE_KINDS = ['signature', 'recorded', 'likely'] as const;
+export type EvidenceKind = (typeof EVIDENCE_KINDS)[number];
+
+/** A park's species. Each appears once, under the first evidence kind that applies. */
+export type SpeciesByEvidence = Record<EvidenceKind, readonly SpeciesSummary[]>;
+
+/** A park where a species occurs. */
+export interface ParkOccurrence {
+  park: ParkSummary;
+  evidenceKind: EvidenceKind;
+}
