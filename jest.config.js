@@ -1,4 +1,7 @@
 /** Runs the app's tests under React Native's preset, and the acceptance tests on both platforms. */
+// A zone other than UTC exposes code that confuses local time with UTC.
+process.env.TZ = 'Pacific/Auckland';
+
 const TRANSFORMED_PACKAGE_PREFIXES = [
   'react-native',
   '@react-native',
@@ -11,6 +14,8 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   'quick-lru',
   'd3-',
   'internmap',
+  'p-timeout',
+  'vlq',
 ];
 
 function createProject(platform, testMatch) {

@@ -6,7 +6,9 @@ import {
   createAppStore,
   type StoreDependencies,
 } from '../store/createAppStore';
-import { useAppSelector } from '../store/hooks';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { cleanUpJournalFiles } from '../store/journal/cleanUpJournalFiles';
+import { selectIsJournalLoaded } from '../store/journal/journalSelectors';
 import { selectIsLoadingSettings } from '../store/settingsSlice';
 import { flushStorage } from '../store/storageStatusSlice';
 
@@ -16,6 +18,17 @@ interface StoreProviderProps extends StoreDependencies {
 
 function SettingsGate({ children }: { children: ReactNode }): ReactNode {
   return useAppSelector(selectIsLoadingSettings) ? null : children;
+}
+
+function JournalCleanup(): ReactNode {
+  const dispatch = useAppDispatch();
+  const isJournalLoaded = useAppSelector(selectIsJournalLoaded);
+  useEffect(() => {
+    if (isJournalLoaded) {
+      dispatch(cleanUpJournalFiles());
+    }
+  }, [dispatch, isJournalLoaded]);
+  return null;
 }
 
 export default function StoreProvider({
@@ -38,6 +51,7 @@ export default function StoreProvider({
 
   return (
     <Provider store={store}>
+      <JournalCleanup />
       <SettingsGate>{children}</SettingsGate>
     </Provider>
   );

@@ -12,18 +12,19 @@ import type { FileSystemAdapter, KeyValueStorage } from './storage';
 
 export type Unsubscribe = () => void;
 
-export interface LocalImage {
-  /** Absolute path. `FileSystemAdapter.getFileUri` converts it for display. */
-  path: string;
+export interface Size {
   width: number;
   height: number;
 }
 
-export interface PixelRectangle {
+export interface LocalImage extends Size {
+  /** Absolute path. `FileSystemAdapter.getFileUri` converts it for display. */
+  path: string;
+}
+
+export interface PixelRectangle extends Size {
   x: number;
   y: number;
-  width: number;
-  height: number;
 }
 
 export interface NetworkAdapter {

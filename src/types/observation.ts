@@ -41,3 +41,7 @@ export interface Observation {
   gait?: Gait;
   substrate?: Substrate;
 }
+
+export interface PhotoObservation extends Observation {
+  photo: ObservationPhoto;
+}

@@ -1,7 +1,16 @@
-/** Installs the mocks that the UI libraries ship for Jest. */
+/** Installs the mocks that the UI libraries ship for Jest, on a phone-sized window. */
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+const PHONE_DIMENSIONS = { width: 390, height: 844, scale: 3, fontScale: 1 };
+
+Dimensions.set({ window: PHONE_DIMENSIONS, screen: PHONE_DIMENSIONS });
+configure({ asyncUtilTimeout: 10000 });
+notifyManager.setNotifyFunction(notifyObservers => act(notifyObservers));

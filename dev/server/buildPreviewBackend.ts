@@ -1,0 +1,21 @@
+/** The real backend, extended with the preview's routes and the mock services. */
+import type { FastifyInstance } from 'fastify';
+import { buildApp } from '../../backend/app';
+import type { ServerConfig } from '../../backend/config';
+import { registerMediaMockRoutes } from './mediaMockRoutes';
+import { registerOpenMeteoMockRoutes } from './openMeteoMockRoutes';
+import {
+  registerPreviewRoutes,
+  type PreviewRouteOptions,
+} from './previewRoutes';
+
+export function buildPreviewBackend(
+  config: ServerConfig,
+  options: PreviewRouteOptions,
+): FastifyInstance {
+  const app = buildApp({ config, identifier: options.identifier });
+  app.register(registerPreviewRoutes, { ...options, prefix: '/preview' });
+  app.register(registerOpenMeteoMockRoutes, { prefix: '/mock/open-meteo' });
+  app.register(registerMediaMockRoutes);
+  return app;
+}

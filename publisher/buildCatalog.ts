@@ -1,0 +1,70 @@
+/** Checks content/ and builds every chunk of the catalog. */
+import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import {
+  CATALOG_SCHEMA_VERSION,
+  catalogManifestSchema,
+  MANIFEST_CHUNK_NAME,
+  type SerializedCatalog,
+} from '../src/types/catalog';
+import {
+  createContentSource,
+  type ChunkMap,
+  type ContentLoader,
+  type ContentSource,
+} from './content/contentSource';
+import { readTextFile } from './content/readTextFile';
+import { buildDrawingChunks } from './drawings/buildDrawingChunks';
+import { buildParkChunks } from './parks/buildParkChunks';
+import { buildRangeChunks } from './ranges/buildRangeChunks';
+import { buildSearchChunks } from './search/buildSearchChunks';
+import { serializeChunks } from './serializeChunks';
+import { buildSpeciesChunks } from './species/buildSpeciesChunks';
+import { buildTownChunks } from './towns/buildTownChunks';
+import { buildTrackChunks } from './tracks/buildTrackChunks';
+
+export const CONTENT_DIRECTORY = path.resolve(__dirname, '../content');
+const BUNDLED_CATALOG_PATH = path.resolve(
+  __dirname,
+  '../build/bundledCatalog.json',
+);
+
+function buildManifestChunk(source: ContentSource): ChunkMap {
+  const { version } = JSON.parse(readTextFile(source, 'catalog.json'));
+  return {
+    [MANIFEST_CHUNK_NAME]: catalogManifestSchema.parse({
+      schemaVersion: CATALOG_SCHEMA_VERSION,
+      version,
+    }),
+  };
+}
+
+const CHUNK_BUILDERS: ContentLoader<ChunkMap>[] = [
+  buildManifestChunk,
+  buildSpeciesChunks,
+  buildSearchChunks,
+  buildRangeChunks,
+  buildDrawingChunks,
+  buildTrackChunks,
+  buildParkChunks,
+  buildTownChunks,
+];
+
+export function buildCatalog(source: ContentSource): SerializedCatalog {
+  return serializeChunks(
+    Object.assign(
+      {},
+      ...CHUNK_BUILDERS.map(buildChunks => buildChunks(source)),
+    ),
+  );
+}
+
+/** Writes the file that index.js imports. The rename keeps a running bundler from reading half of it. */
+export function writeBundledCatalog(): SerializedCatalog {
+  const catalog = buildCatalog(createContentSource(CONTENT_DIRECTORY));
+  const temporaryPath = `${BUNDLED_CATALOG_PATH}.${process.pid}`;
+  mkdirSync(path.dirname(BUNDLED_CATALOG_PATH), { recursive: true });
+  writeFileSync(temporaryPath, JSON.stringify(catalog));
+  renameSync(temporaryPath, BUNDLED_CATALOG_PATH);
+  return catalog;
+}

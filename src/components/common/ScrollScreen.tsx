@@ -1,0 +1,61 @@
+/** A scrolling page with gutters, keyboard avoidance and an optional fixed footer. */
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { CONTENT_COLUMN, SPACING } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/useTheme';
+import KeyboardAvoidingContainer from './KeyboardAvoidingContainer';
+
+interface ScrollScreenProps {
+  children: ReactNode;
+  /** Scrolls with the page, without gutters. */
+  hero?: ReactNode;
+  footer?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
+}
+
+export default function ScrollScreen({
+  children,
+  hero,
+  footer,
+  scrollRef,
+}: ScrollScreenProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <KeyboardAvoidingContainer>
+      <ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={CONTENT_COLUMN}
+      >
+        {hero}
+        <View style={styles.content}>{children}</View>
+      </ScrollView>
+      {footer ? (
+        <View style={styles.footer}>
+          <View style={styles.footerContent}>{footer}</View>
+        </View>
+      ) : null}
+    </KeyboardAvoidingContainer>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) =>
+  StyleSheet.create({
+    content: {
+      gap: SPACING.cardGap,
+      padding: SPACING.gutter,
+      paddingBottom: SPACING.section,
+    },
+    footer: {
+      borderTopWidth: 1,
+      borderTopColor: colors.hairline,
+      backgroundColor: colors.page,
+    },
+    footerContent: {
+      ...CONTENT_COLUMN,
+      gap: SPACING.sm,
+      paddingHorizontal: SPACING.gutter,
+      paddingVertical: SPACING.cardGap,
+    },
+  }),
+);

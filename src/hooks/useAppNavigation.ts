@@ -1,0 +1,7 @@
+/** The typed navigation object of the enclosing stack. */
+import { useNavigation } from '@react-navigation/native';
+import type { AppNavigation } from '../navigation/types';
+
+export function useAppNavigation(): AppNavigation {
+  return useNavigation<AppNavigation>();
+}

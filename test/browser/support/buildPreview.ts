@@ -1,0 +1,12 @@
+/** Playwright's global setup: builds the preview once and passes its directory to the workers. */
+import { build, mergeConfig } from 'vite';
+import { createViteConfig } from '../../../dev/server/viteConfig';
+import { createTemporaryDirectory } from '../../support/temporaryDirectory';
+
+export default async function buildPreview(): Promise<void> {
+  const outDir = createTemporaryDirectory();
+  await build(
+    mergeConfig(createViteConfig('production'), { build: { outDir } }),
+  );
+  process.env.PREVIEW_BUILD_DIRECTORY = outDir;
+}
