@@ -10,7 +10,9 @@ import {
   type FootprintForm,
 } from '../../src/types/drawing';
 import type { ContentSource } from '../content/contentSource';
-import { readJsonDirectory } from './readJsonDirectory';
+import { listFileKeys, readJsonFile } from './drawingFiles';
+
+const SUBDIRECTORY = 'drawings/footprints';
 
 const partSchema = z.object({
   kind: footprintPartKindSchema,
@@ -41,15 +43,14 @@ const formFileSchema = z.object({
 export function loadFootprintForms(
   source: ContentSource,
 ): ReadonlyMap<string, FootprintForm> {
-  const files = readJsonDirectory(
-    source,
-    'drawings/footprints',
-    formFileSchema,
-  );
   return new Map(
-    files.map(([key, form]) => [
-      key,
-      { key, ...form, front: form.front ?? form.hind },
-    ]),
+    listFileKeys(source, SUBDIRECTORY, '.json').map(key => {
+      const form = readJsonFile(
+        source,
+        `${SUBDIRECTORY}/${key}.json`,
+        formFileSchema,
+      );
+      return [key, { key, ...form, front: form.front ?? form.hind }];
+    }),
   );
 }

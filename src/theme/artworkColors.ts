@@ -1,4 +1,4 @@
-/** Colors of the drawn artwork: habitat tints and landscape palettes. */
+/** Colors of the drawn artwork: the emblem, habitat tints and landscape palettes. */
 import type { Landscape, LandscapeColorRole } from '../types/drawing';
 import type { ThemeName } from '../types/settings';
 import type { Habitat } from '../types/species';
@@ -7,6 +7,8 @@ type HabitatColors = Record<
   Habitat | 'unknown',
   { background: string; accent: string }
 >;
+
+export const EMBLEM_COLORS = { background: '#2C4A33', foreground: '#E3CBA8' };
 
 export const HABITAT_COLORS: Record<ThemeName, HabitatColors> = {
   dark: {

@@ -1,5 +1,6 @@
 /** Vector artwork records: footprint forms, gait patterns, silhouettes and landscapes. */
 import { z } from 'zod';
+import { footSchema } from './observation';
 
 export const LANDSCAPES = [
   'savanna',
@@ -20,6 +21,11 @@ export type Landscape = z.infer<typeof landscapeSchema>;
 export interface DrawingPoint {
   x: number;
   y: number;
+}
+
+export interface DrawingSize {
+  width: number;
+  height: number;
 }
 
 const boxSchema = z.object({
@@ -70,3 +76,53 @@ export const footprintFormSchema = z.object({
   hind: footDrawingSchema,
 });
 export type FootprintForm = z.infer<typeof footprintFormSchema>;
+
+/** A trail that runs left to right, defined by the footprints of one stride. */
+export const gaitPatternSchema = z.object({
+  description: z.string().min(1),
+  /** The footprint form that illustrates the gait. */
+  formKey: z.string(),
+  /** Distance from one foot's print to the next print of the same foot. */
+  strideLength: z.number().positive(),
+  hindFootLength: z.number().positive(),
+  hasTailDrag: z.boolean(),
+  footprints: z
+    .array(
+      z.object({
+        foot: footSchema,
+        side: z.enum(['left', 'right']),
+        /** Center of the print; y is the offset from the center line, negative on the left. */
+        x: z.number(),
+        y: z.number(),
+        /** Outward rotation from the direction of travel. */
+        splayDegrees: z.number(),
+      }),
+    )
+    .min(1),
+});
+export type GaitPattern = z.infer<typeof gaitPatternSchema>;
+
+export const silhouetteSchema = z.object({
+  path: z.string(),
+  fillRule: z.enum(['nonzero', 'evenodd']),
+  boundingBox: boxSchema,
+});
+export type Silhouette = z.infer<typeof silhouetteSchema>;
+
+export type LandscapeColorRole =
+  | 'skyTop'
+  | 'skyBottom'
+  | 'sun'
+  | 'far'
+  | 'middle'
+  | 'near'
+  | 'foreground'
+  | 'water'
+  | 'highlight'
+  | 'cloud'
+  | 'shadow';
+
+export interface LandscapeLayer {
+  colorRole: LandscapeColorRole;
+  path: string;
+}

@@ -5,6 +5,7 @@ import type {
   FootprintPart,
   FootprintPartKind,
 } from '../../types/drawing';
+import { calculateBoundingBox } from './box';
 import { convertOutlineToPolygon } from './outline';
 
 const UNMEASURED_KINDS: readonly FootprintPartKind[] = [
@@ -17,24 +18,16 @@ export function isMeasuredPart(part: FootprintPart): boolean {
   return !UNMEASURED_KINDS.includes(part.kind);
 }
 
-function calculateBoundingBox(parts: FootprintPart[]): Box {
-  const vertices = parts.flatMap(part => convertOutlineToPolygon(part.outline));
-  const xValues = vertices.map(vertex => vertex.x);
-  const yValues = vertices.map(vertex => vertex.y);
-  const x = Math.min(...xValues);
-  const y = Math.min(...yValues);
-  return {
-    x,
-    y,
-    width: Math.max(...xValues) - x,
-    height: Math.max(...yValues) - y,
-  };
+function calculatePartsBox(parts: FootprintPart[]): Box {
+  return calculateBoundingBox(
+    parts.flatMap(part => convertOutlineToPolygon(part.outline)),
+  );
 }
 
 export function createFootDrawing(parts: FootprintPart[]): FootDrawing {
   return {
     parts,
-    measuredBox: calculateBoundingBox(parts.filter(isMeasuredPart)),
-    boundingBox: calculateBoundingBox(parts),
+    measuredBox: calculatePartsBox(parts.filter(isMeasuredPart)),
+    boundingBox: calculatePartsBox(parts),
   };
 }

@@ -1,15 +1,15 @@
 /** Converts an outline, a list of control points, to a closed cubic spline. */
 import type { DrawingPoint } from '../../types/drawing';
 
-interface ControlPoint extends DrawingPoint {
-  isCorner: boolean;
+export interface ControlPoint extends DrawingPoint {
+  isCorner?: boolean;
 }
 
 interface CubicSegment {
-  start: DrawingPoint;
+  start: ControlPoint;
   startHandle: DrawingPoint;
   endHandle: DrawingPoint;
-  end: DrawingPoint;
+  end: ControlPoint;
 }
 
 /** Three or more "x,y" pairs separated by spaces; "!" after a pair marks a corner. */
@@ -21,11 +21,20 @@ const HANDLE_RATIO = 0.36;
 const SAMPLES_PER_SEGMENT = 6;
 const ZERO_VECTOR: DrawingPoint = { x: 0, y: 0 };
 
-function parseOutline(outline: string): ControlPoint[] {
+export function parseOutline(outline: string): ControlPoint[] {
   return outline.split(' ').map(pair => {
     const [x, y] = pair.split(',').map(parseFloat);
     return { x, y, isCorner: pair.endsWith('!') };
   });
+}
+
+/** Overlapping subpaths need the same winding, or the nonzero fill rule leaves holes. */
+function orientClockwise(points: ControlPoint[]): ControlPoint[] {
+  const signedArea = points.reduce((sum, point, index) => {
+    const next = points[(index + 1) % points.length];
+    return sum + (point.x * next.y - next.x * point.y) / 2;
+  }, 0);
+  return signedArea >= 0 ? points : [...points].reverse();
 }
 
 function normalizeVector(x: number, y: number): DrawingPoint {
@@ -56,8 +65,8 @@ function translatePoint(
   };
 }
 
-function buildSegments(outline: string): CubicSegment[] {
-  const points = parseOutline(outline);
+function buildSegments(controlPoints: ControlPoint[]): CubicSegment[] {
+  const points = orientClockwise(controlPoints);
   const tangents = points.map((_point, index) =>
     calculateTangent(points, index),
   );
@@ -88,22 +97,30 @@ function evaluateSegment(
   return { x: evaluateAxis('x'), y: evaluateAxis('y') };
 }
 
-export function formatPoint({ x, y }: DrawingPoint): string {
-  return `${Math.round(x * 10) / 10},${Math.round(y * 10) / 10}`;
+function formatPoint({ x, y }: DrawingPoint): string {
+  return `${Math.round(x * 100) / 100},${Math.round(y * 100) / 100}`;
+}
+
+function formatSegment(segment: CubicSegment): string {
+  const { start, startHandle, endHandle, end } = segment;
+  return start.isCorner && end.isCorner
+    ? `L${formatPoint(end)}`
+    : `C${[startHandle, endHandle, end].map(formatPoint).join(' ')}`;
+}
+
+export function convertPointsToSvgPath(points: ControlPoint[]): string {
+  const segments = buildSegments(points);
+  const commands = segments.map(formatSegment).join('');
+  return `M${formatPoint(segments[0].start)}${commands}Z`;
 }
 
 export function convertOutlineToSvgPath(outline: string): string {
-  const segments = buildSegments(outline);
-  const curves = segments.map(
-    ({ startHandle, endHandle, end }) =>
-      `C${[startHandle, endHandle, end].map(formatPoint).join(' ')}`,
-  );
-  return `M${formatPoint(segments[0].start)}${curves.join('')}Z`;
+  return convertPointsToSvgPath(parseOutline(outline));
 }
 
 /** The polygon is implicitly closed: its first vertex is not repeated. */
 export function convertOutlineToPolygon(outline: string): DrawingPoint[] {
-  return buildSegments(outline).flatMap(segment =>
+  return buildSegments(parseOutline(outline)).flatMap(segment =>
     Array.from({ length: SAMPLES_PER_SEGMENT }, (_sample, index) =>
       evaluateSegment(segment, index / SAMPLES_PER_SEGMENT),
     ),

@@ -1,4 +1,4 @@
-/** Reads and validates a content subdirectory that holds one JSON file per record. */
+/** Lists and reads the files under content/drawings. */
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import type { z } from 'zod';
@@ -16,7 +16,7 @@ function parseJsonFile(source: ContentSource, fileName: string): unknown {
   }
 }
 
-function readJsonFile<Content>(
+export function readJsonFile<Content>(
   source: ContentSource,
   fileName: string,
   schema: z.ZodType<Content>,
@@ -43,16 +43,4 @@ export function listFileKeys(
     .filter(fileName => fileName.endsWith(extension))
     .map(fileName => path.basename(fileName, extension))
     .sort();
-}
-
-/** Returns the records keyed by file name without the extension. */
-export function readJsonDirectory<Content>(
-  source: ContentSource,
-  subdirectory: string,
-  schema: z.ZodType<Content>,
-): [key: string, content: Content][] {
-  return listFileKeys(source, subdirectory, '.json').map(key => [
-    key,
-    readJsonFile(source, `${subdirectory}/${key}.json`, schema),
-  ]);
 }
