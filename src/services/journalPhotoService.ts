@@ -1,9 +1,17 @@
 /** The journal's photo files. A file appears under its final name only when it is complete. */
 import { v4 as createUuid } from 'uuid';
+import type { ObservationPhoto } from '../types/observation';
 import type { FileSystemAdapter } from '../types/storage';
+import {
+  storeTemporaryImage,
+  type PhotoAdapters,
+} from './observationPhotoService';
 
 /** Photo file name to the path of the temporary file that it is copied from. */
 export type PhotoSourcePaths = Readonly<Record<string, string>>;
+
+/** Above the size of any stored photo, so that resizing keeps every pixel. */
+const FULL_SIZE_PX = 4096;
 
 function getPhotoDirectory(fileSystem: FileSystemAdapter): string {
   return `${fileSystem.documentDirectory}/journal-photos`;
@@ -74,4 +82,18 @@ export async function copyPhotos(
       fileSystem.copyFile(sourcePaths[fileName], temporaryPath),
     );
   }
+}
+
+/** Makes a temporary copy for the scan or the ruler, which need its pixel size. */
+export async function createObservationPhoto(
+  { fileSystem, imageProcessor }: PhotoAdapters,
+  path: string,
+): Promise<ObservationPhoto> {
+  const image = await imageProcessor.resizeImage(path, FULL_SIZE_PX);
+  const storedImage = await storeTemporaryImage(
+    fileSystem,
+    image,
+    `${createUuid()}.jpg`,
+  );
+  return { ...storedImage, origin: 'journal', capturedAt: null };
 }

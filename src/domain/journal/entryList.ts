@@ -1,15 +1,86 @@
 /** Orders, filters and summarizes journal entries. */
-import type { JournalEntry } from '../../types/journal';
+import {
+  UNIDENTIFIED_SPECIES_ID,
+  type JournalEntry,
+} from '../../types/journal';
+import { normalizeText } from '../search/normalizeText';
+import { formatCount } from '../units/formatNumber';
+import { formatObservedDate } from './observedTime';
+
+export interface SpeciesEntryCount {
+  speciesId: string;
+  speciesName: string;
+  entryCount: number;
+}
+
+/** Entries are immutable, so their normalized text is computed once. */
+const searchTexts = new WeakMap<JournalEntry, string>();
+
+function getSearchText(entry: JournalEntry): string {
+  let searchText = searchTexts.get(entry);
+  if (searchText === undefined) {
+    const { speciesName, scientificName, substrate, gait, text } = entry;
+    const date = formatObservedDate(entry.observedAt);
+    searchText = normalizeText(
+      [speciesName, scientificName, substrate, gait, date, text].join(' '),
+    );
+    searchTexts.set(entry, searchText);
+  }
+  return searchText;
+}
 
 export function sortEntriesNewestFirst(
   entries: readonly JournalEntry[],
 ): JournalEntry[] {
   return entries
-    .map(entry => ({ entry, timeMs: Date.parse(entry.observedAt) }))
+    .map(entry => ({
+      entry,
+      observedMs: Date.parse(entry.observedAt),
+      createdMs: Date.parse(entry.createdAt),
+    }))
     .sort(
       (left, right) =>
-        right.timeMs - left.timeMs ||
-        Date.parse(right.entry.createdAt) - Date.parse(left.entry.createdAt),
+        right.observedMs - left.observedMs || right.createdMs - left.createdMs,
     )
     .map(({ entry }) => entry);
+}
+
+/** Keeps the entries that contain every word of `query`. A null `speciesId` matches all. */
+export function filterEntries(
+  entries: readonly JournalEntry[],
+  speciesId: string | null,
+  query: string,
+): JournalEntry[] {
+  const words = normalizeText(query).split(' ').filter(Boolean);
+  return entries.filter(
+    entry =>
+      (speciesId === null || entry.speciesId === speciesId) &&
+      words.every(word => getSearchText(entry).includes(word)),
+  );
+}
+
+/** Most recorded species first. */
+export function countEntriesBySpecies(
+  entries: readonly JournalEntry[],
+): SpeciesEntryCount[] {
+  const counts = new Map<string, SpeciesEntryCount>();
+  for (const { speciesId, speciesName } of entries) {
+    const count = counts.get(speciesId) ?? {
+      speciesId,
+      speciesName,
+      entryCount: 0,
+    };
+    count.entryCount += 1;
+    counts.set(speciesId, count);
+  }
+  return [...counts.values()].sort(
+    (left, right) => right.entryCount - left.entryCount,
+  );
+}
+
+export function formatEntryTotals(entries: readonly JournalEntry[]): string {
+  const speciesIds = new Set(entries.map(entry => entry.speciesId));
+  speciesIds.delete(UNIDENTIFIED_SPECIES_ID);
+  const speciesTotal = formatCount(speciesIds.size, 'species', 'species');
+  return `${speciesTotal} · ${formatCount(entries.length, 'note')}`;
 }

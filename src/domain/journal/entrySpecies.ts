@@ -28,6 +28,17 @@ export function createEntrySpecies(species: SpeciesSummary): EntrySpecies {
   };
 }
 
+export function findEntrySpecies(
+  speciesIndex: SpeciesIndex | undefined,
+  speciesId: string | undefined,
+): EntrySpecies | null {
+  if (speciesId === UNIDENTIFIED_SPECIES_ID) {
+    return UNIDENTIFIED_SPECIES;
+  }
+  const species = speciesId && speciesIndex?.speciesById.get(speciesId);
+  return species ? createEntrySpecies(species) : null;
+}
+
 /** The species counts as threatened if the entry or the current catalog says so. */
 export function hasSensitiveCoordinates(
   entry: JournalEntry,

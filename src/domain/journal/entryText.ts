@@ -1,7 +1,7 @@
-/** Formats a journal entry as plain text for sharing. */
-import type { Coordinates } from '../../types/geography';
+/** Formats a journal entry and its fields as plain text. */
 import type { JournalEntry } from '../../types/journal';
 import type { UnitSystem } from '../../types/settings';
+import { formatCoordinates } from '../geography/towns';
 import { formatMeasurement } from '../units/formatMeasurement';
 import type { ExportedEntry } from './entrySpecies';
 import {
@@ -14,8 +14,16 @@ import { FOOT_LABELS, GAIT_LABELS, SUBSTRATE_LABELS } from './trackLabels';
 export const WITHHELD_COORDINATES_NOTICE =
   'Coordinates withheld to protect a threatened species';
 
-export function formatCoordinates({ lat, lon }: Coordinates): string {
-  return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
+/** About one meter. */
+export const COORDINATE_DECIMALS = 5;
+
+function formatOptionalLength(
+  lengthMm: number | null,
+  unitSystem: UnitSystem,
+): string | null {
+  return lengthMm === null
+    ? null
+    : formatMeasurement(lengthMm, 'footprintMm', unitSystem);
 }
 
 /** One "Label: value" line for each track field that is set. */
@@ -23,17 +31,16 @@ export function formatTrackLines(
   entry: JournalEntry,
   unitSystem: UnitSystem,
 ): string[] {
-  const formatLength = (lengthMm: number | null): string | null =>
-    lengthMm === null
-      ? null
-      : formatMeasurement(lengthMm, 'footprintMm', unitSystem);
   const fields = [
-    ['Print length', formatLength(entry.printLengthMm)],
-    ['Print width', formatLength(entry.printWidthMm)],
+    ['Print length', formatOptionalLength(entry.printLengthMm, unitSystem)],
+    ['Print width', formatOptionalLength(entry.printWidthMm, unitSystem)],
     ['Foot', entry.foot && FOOT_LABELS[entry.foot]],
     ['Ground', entry.substrate && SUBSTRATE_LABELS[entry.substrate]],
     ['Trail pattern', entry.gait && GAIT_LABELS[entry.gait]],
-    ['Stride (same foot to same foot)', formatLength(entry.strideMm)],
+    [
+      'Stride (same foot to same foot)',
+      formatOptionalLength(entry.strideMm, unitSystem),
+    ],
   ];
   return fields
     .filter(([, value]) => value !== null)
@@ -51,7 +58,9 @@ export function formatEntryText(
     `${formatObservedAt(observedAt)} (${utcOffset})`,
   ];
   if (lat !== null && lon !== null) {
-    lines.push(`Position: ${formatCoordinates({ lat, lon })}`);
+    lines.push(
+      `Position: ${formatCoordinates({ lat, lon }, COORDINATE_DECIMALS)}`,
+    );
   } else if (entry.areCoordinatesWithheld) {
     lines.push(WITHHELD_COORDINATES_NOTICE);
   }
@@ -60,4 +69,17 @@ export function formatEntryText(
     lines.push('', entry.text);
   }
   return lines.join('\n');
+}
+
+/** Returns "55 × 40 mm", "55 mm long" or "40 mm wide"; null when neither is recorded. */
+export function formatFootprintSize(
+  { printLengthMm, printWidthMm }: JournalEntry,
+  unitSystem: UnitSystem,
+): string | null {
+  const length = formatOptionalLength(printLengthMm, unitSystem);
+  const width = formatOptionalLength(printWidthMm, unitSystem);
+  if (length && width) {
+    return `${length.split(' ')[0]} × ${width}`;
+  }
+  return length ? `${length} long` : width && `${width} wide`;
 }

@@ -25,6 +25,13 @@ export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
 
+export function findTextError(text: string): string | undefined {
+  const excessLength = countCodePoints(text) - MAX_TEXT_LENGTH;
+  return excessLength > 0
+    ? `Shorten the note by ${formatCount(excessLength, 'character')}.`
+    : undefined;
+}
+
 function parseLengthField(
   values: JournalFormValues,
   name: LengthFieldName,
@@ -67,12 +74,9 @@ export const journalFormSchema = journalFormValuesSchema.superRefine(
     if (Date.parse(values.observedAt) > Date.now() + FUTURE_TOLERANCE_MS) {
       addError('observedAt', 'This date is in the future.');
     }
-    const excessLength = countCodePoints(values.text) - MAX_TEXT_LENGTH;
-    if (excessLength > 0) {
-      addError(
-        'text',
-        `Shorten the note by ${formatCount(excessLength, 'character')}.`,
-      );
+    const textError = findTextError(values.text);
+    if (textError) {
+      addError('text', textError);
     }
     for (const name of LENGTH_FIELD_NAMES) {
       const length = parseLengthField(values, name);
@@ -167,4 +171,15 @@ export function applyObservation(
     gait: observation.gait ?? values.gait,
     substrate: observation.substrate ?? values.substrate,
   };
+}
+
+/** Parsing gives both objects the schema's key order. */
+export function areFormValuesEqual(
+  left: JournalFormValues,
+  right: JournalFormValues,
+): boolean {
+  return (
+    JSON.stringify(journalFormValuesSchema.parse(left)) ===
+    JSON.stringify(journalFormValuesSchema.parse(right))
+  );
 }

@@ -101,3 +101,12 @@ export function formatUtcOffset(offset: string): string {
   const minutes = offset.endsWith(':00') ? '' : offset.slice(3);
   return `UTC${sign}${Number(offset.slice(1, 3))}${minutes}`;
 }
+
+export function calculateMinutesBetween(
+  leftTimestamp: string,
+  rightTimestamp: string,
+): number {
+  return (
+    Math.abs(Date.parse(leftTimestamp) - Date.parse(rightTimestamp)) / 60_000
+  );
+}

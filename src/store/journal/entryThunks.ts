@@ -2,7 +2,6 @@
 import { convertFormValuesToContent } from '../../domain/journal/journalForm';
 import {
   copyPhotos,
-  readPhotoSizes,
   type PhotoSourcePaths,
 } from '../../services/journalPhotoService';
 import {
@@ -15,11 +14,7 @@ import {
   backupMarkersCollection,
   journalDraftsCollection,
 } from './journalCollections';
-import {
-  selectJournalDraft,
-  selectJournalDrafts,
-  selectJournalEntry,
-} from './journalSelectors';
+import { selectJournalDraft, selectJournalEntry } from './journalSelectors';
 import { commitEntries, deleteUnreferencedPhotos } from './journalTransactions';
 
 function createJournalEntry(
@@ -37,17 +32,27 @@ function createJournalEntry(
   });
 }
 
-/** Removes the draft, then those of its photos and of `otherPhotoUris` that nothing uses. */
-function removeDraft(
-  entryId: string,
-  otherPhotoUris: readonly string[] = [],
-): AppThunk<Promise<void>> {
+/** Returns the removed draft's photo file names. */
+function removeDraft(entryId: string): AppThunk<string[]> {
   return (dispatch, getState) => {
-    const draftPhotoUris =
-      selectJournalDraft(getState(), entryId)?.values.photoUris ?? [];
+    const draft = selectJournalDraft(getState(), entryId);
     dispatch(journalDraftsCollection.removeRecords([entryId]));
-    return dispatch(
-      deleteUnreferencedPhotos([...draftPhotoUris, ...otherPhotoUris]),
+    return draft?.values.photoUris ?? [];
+  };
+}
+
+/** Stores or deletes the entry, then removes its draft and the photos that it no longer uses. */
+function replaceEntry(
+  entryId: string,
+  entry: JournalEntry | undefined,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const previousPhotoUris =
+      selectJournalEntry(getState(), entryId)?.photoUris ?? [];
+    await dispatch(commitEntries(new Map([[entryId, entry]])));
+    const draftPhotoUris = dispatch(removeDraft(entryId));
+    await dispatch(
+      deleteUnreferencedPhotos([...draftPhotoUris, ...previousPhotoUris]),
     );
   };
 }
@@ -78,8 +83,12 @@ export function storeDraftPhotos(
 }
 
 export function discardDraft(entryId: string): AppThunk<Promise<void>> {
-  return (dispatch, _getState, { journalQueue }) =>
-    journalQueue.enqueueTask(() => dispatch(removeDraft(entryId)));
+  return (dispatch, _getState, { journalQueue }) => {
+    const photoUris = dispatch(removeDraft(entryId));
+    return journalQueue.enqueueTask(() =>
+      dispatch(deleteUnreferencedPhotos(photoUris)),
+    );
+  };
 }
 
 /** Resolves only when the entry and all its photos are stored. A failure keeps the draft. */
@@ -96,36 +105,14 @@ export function saveEntry(
         fileName => !previousEntry?.photoUris.includes(fileName),
       );
       await copyPhotos(fileSystem, addedPhotoUris, sourcePaths);
-      await dispatch(commitEntries(new Map([[entry.id, entry]])));
-      await dispatch(removeDraft(entry.id, previousEntry?.photoUris));
+      await dispatch(replaceEntry(entry.id, entry));
     });
 }
 
 export function deleteEntry(entryId: string): AppThunk<Promise<void>> {
-  return (dispatch, getState, { journalQueue }) =>
+  return (dispatch, _getState, { journalQueue }) =>
     journalQueue.enqueueTask(async () => {
-      const entry = selectJournalEntry(getState(), entryId);
-      await dispatch(commitEntries(new Map([[entryId, undefined]])));
+      await dispatch(replaceEntry(entryId, undefined));
       dispatch(backupMarkersCollection.removeRecords([entryId]));
-      await dispatch(removeDraft(entryId, entry?.photoUris));
     });
-}
-
-/** Repairs what a crash can leave: orphaned files, and draft photos that were never copied. */
-export function reconcilePhotos(): AppThunk<Promise<void>> {
-  return (dispatch, getState, { fileSystem, journalQueue }) => {
-    const loadedDrafts = selectJournalDrafts(getState());
-    return journalQueue.enqueueTask(async () => {
-      const photoSizes = await readPhotoSizes(fileSystem);
-      for (const draft of loadedDrafts) {
-        const { entryId, values } = draft;
-        const photoUris = values.photoUris.filter(name => photoSizes.has(name));
-        const isUnchanged = selectJournalDraft(getState(), entryId) === draft;
-        if (isUnchanged && photoUris.length < values.photoUris.length) {
-          dispatch(updateDraft({ entryId, values: { ...values, photoUris } }));
-        }
-      }
-      await dispatch(deleteUnreferencedPhotos([...photoSizes.keys()]));
-    });
-  };
 }

@@ -43,12 +43,15 @@ export const selectJournalDrafts = createSelector(
   records => Object.values(records),
 );
 
-/** Counts entries whose current version is in no backup. */
+/** Counts entries whose current version is in no backup; 0 while the markers load. */
 export const selectNotBackedUpCount = createSelector(
   (state: RootState) => state.journal.records,
   (state: RootState) => state.backupMarkers.records,
-  (entries, markers) =>
-    Object.values(entries).filter(
-      entry => markers[entry.id]?.entryUpdatedAt !== entry.updatedAt,
-    ).length,
+  (state: RootState) => state.backupMarkers.loadStatus === 'loading',
+  (entries, markers, isLoading) =>
+    isLoading
+      ? 0
+      : Object.values(entries).filter(
+          entry => markers[entry.id]?.entryUpdatedAt !== entry.updatedAt,
+        ).length,
 );

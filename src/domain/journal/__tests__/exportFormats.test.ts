@@ -92,7 +92,7 @@ it('formats an entry as text in the chosen units', () => {
   expect(formatEntryText(entry, 'imperial').split('\n')).toEqual([
     'Red Fox (Vulpes vulpes)',
     '10 Apr 2025, 23:30 (UTC−5)',
-    'Position: -24.01140, 31.48530',
+    'Position: 24.01140° S, 31.48530° E',
     'Print length: 2 in',
     'Ground: Mud',
     '',

@@ -14,10 +14,10 @@ import type { JournalEntry } from '../../../types/journal';
 import { flushStorage } from '../../storageStatusSlice';
 import type { AppStore } from '../../types';
 import { restoreBackup } from '../backupThunks';
+import { cleanUpJournalFiles } from '../cleanUpJournalFiles';
 import {
   deleteEntry,
   discardDraft,
-  reconcilePhotos,
   saveEntry,
   storeDraftPhotos,
   updateDraft,
@@ -36,7 +36,7 @@ export const OPERATION_TYPES = [
   'delete',
   'backUp',
   'restore',
-  'reconcile',
+  'cleanUp',
 ] as const;
 
 export interface Operation {
@@ -75,7 +75,7 @@ export class JournalSimulation {
     this.sourcePaths = {};
     this.process = new UnreliableStorage(this.storage);
     this.store = await launchStore(this.process.dependencies);
-    await this.store.dispatch(reconcilePhotos());
+    await this.store.dispatch(cleanUpJournalFiles());
   }
 
   /** A failure can outlast its operation. Rethrows any error that was not injected. */
@@ -116,8 +116,8 @@ export class JournalSimulation {
         return this.createBackup();
       case 'restore':
         return this.restoreLastBackup();
-      case 'reconcile':
-        return dispatch(reconcilePhotos());
+      case 'cleanUp':
+        return dispatch(cleanUpJournalFiles());
     }
   }
 

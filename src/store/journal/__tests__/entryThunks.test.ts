@@ -15,10 +15,10 @@ import {
   getPhotoPath,
 } from '../../../services/journalPhotoService';
 import { flushStorage } from '../../storageStatusSlice';
+import { cleanUpJournalFiles } from '../cleanUpJournalFiles';
 import {
   deleteEntry,
   discardDraft,
-  reconcilePhotos,
   saveEntry,
   storeDraftPhotos,
   updateDraft,
@@ -240,12 +240,12 @@ describe('discardDraft', () => {
   });
 });
 
-describe('reconcilePhotos', () => {
+describe('cleanUpJournalFiles', () => {
   it('deletes only orphaned files', async () => {
     const { fileSystem, store } = await launchWithStoredEntry();
     const expectedPaths = listDocumentPaths(fileSystem);
     createTestEntryWithPhotos(fileSystem, ['orphan']);
-    await store.dispatch(reconcilePhotos());
+    await store.dispatch(cleanUpJournalFiles());
     expect(listDocumentPaths(fileSystem)).toEqual(expectedPaths);
   });
 
@@ -253,7 +253,7 @@ describe('reconcilePhotos', () => {
     const { storage, fileSystem } = await launchWithStoredEntry();
     storage.keyValueStorage.injectFailure('getMany');
     const store = await launchStore(storage);
-    await store.dispatch(reconcilePhotos());
+    await store.dispatch(cleanUpJournalFiles());
     expect(listDocumentPaths(fileSystem)).toHaveLength(2);
   });
 
@@ -261,14 +261,14 @@ describe('reconcilePhotos', () => {
     const { entry, storage, fileSystem } = await launchWithStoredEntry();
     storage.keyValueStorage.values.set(`journal/${entry.id}`, '{"vers');
     const store = await launchStore(storage);
-    await store.dispatch(reconcilePhotos());
+    await store.dispatch(cleanUpJournalFiles());
     expect(listDocumentPaths(fileSystem)).toHaveLength(2);
   });
 
   it('drops draft photos that were never copied', async () => {
     const { draft, store } = await launchWithNewDraft();
     store.dispatch(updateDraft(draft));
-    await store.dispatch(reconcilePhotos());
+    await store.dispatch(cleanUpJournalFiles());
     expect(selectJournalDrafts(store.getState())[0].values.photoUris).toEqual(
       [],
     );

@@ -1,0 +1,48 @@
+/** The optional footprint and trail fields. */
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  FOOT_LABELS,
+  GAIT_LABELS,
+  SUBSTRATE_LABELS,
+} from '../../../domain/journal/trackLabels';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { SPACING } from '../../../theme/metrics';
+import Section from '../../common/Section';
+import LengthField from './LengthField';
+import OptionField from './OptionField';
+import StrideDiagram from './StrideDiagram';
+
+export default function TrackFields(): ReactElement {
+  const isLargeText = useIsLargeText();
+  return (
+    <>
+      <Section title="Print (optional)">
+        <View style={[styles.sizeFields, !isLargeText && styles.row]}>
+          <LengthField name="printLength" label="Print length" />
+          <LengthField name="printWidth" label="Print width" />
+        </View>
+        <OptionField name="foot" label="Foot" optionLabels={FOOT_LABELS} />
+        <OptionField
+          name="substrate"
+          label="Ground"
+          optionLabels={SUBSTRATE_LABELS}
+        />
+      </Section>
+      <Section title="Trail (optional)">
+        <OptionField
+          name="gait"
+          label="Trail pattern"
+          optionLabels={GAIT_LABELS}
+        />
+        <LengthField name="stride" label="Stride" />
+        <StrideDiagram />
+      </Section>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  sizeFields: { gap: SPACING.cardGap },
+  row: { flexDirection: 'row' },
+});

@@ -1,0 +1,25 @@
+/** The storage that the journal and the downloads use. */
+import type { ReactElement } from 'react';
+import { formatCount, formatFileSize } from '../../domain/units/formatNumber';
+import { useJournalUsage } from '../../hooks/useJournalUsage';
+import Section from '../common/Section';
+import RowGroup from './RowGroup';
+import TextRow from './TextRow';
+
+export default function StorageSection(): ReactElement {
+  const { entryCount, photoCount, sizeBytes } = useJournalUsage();
+  const journalFigures = [
+    formatCount(entryCount, 'note'),
+    formatCount(photoCount, 'photo'),
+  ];
+  if (sizeBytes !== undefined) {
+    journalFigures.push(formatFileSize(sizeBytes));
+  }
+  return (
+    <Section title="Storage used">
+      <RowGroup>
+        <TextRow title="Journal" detail={journalFigures.join(' · ')} />
+      </RowGroup>
+    </Section>
+  );
+}
