@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#9AB085</color>
+</resources>
