@@ -42,6 +42,15 @@ function getModelWrittenFacts(
     facts.weightSource = 'model-written';
     facts.weightRow = profile;
   }
+  const isDistributionExtended =
+    profile.countries.some(code => !species.countries.includes(code)) ||
+    profile.continents.some(name => !species.continents.includes(name));
+  if (isDistributionExtended) {
+    facts.distributionSources = [
+      ...species.distributionSources,
+      'model-written',
+    ];
+  }
   return facts;
 }
 

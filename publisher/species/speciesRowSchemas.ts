@@ -83,6 +83,7 @@ export const speciesRowSchema = z.object({
   ...factColumns,
   dietSource: nullableSourceCell,
   iucnSource: nullableSourceCell,
+  distributionSources: createListCell(sourceCell),
   traits: createListCell(createEnumCell(SPECIES_TRAITS)),
   sizeKind: figureKindCell,
   sizeSource: nullableSourceCell,
