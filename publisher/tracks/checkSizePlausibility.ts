@@ -27,7 +27,7 @@ const COMPARISON_GROUPS = [
 ] as const;
 
 /** One similar relative clears an outlier, such as a hare with feet adapted to snow. */
-const MAX_RATIO_TO_RELATIVE = 1.4;
+const MAX_RATIO_TO_RELATIVE = 1.5;
 
 function isWithinRatio(first: number, second: number, ratio: number): boolean {
   return first <= second * ratio && second <= first * ratio;

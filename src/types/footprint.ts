@@ -1,5 +1,6 @@
 /** Footprint records in the catalog, and the input and output of their ranking. */
 import { z } from 'zod';
+import type { FootprintForm } from './drawing';
 import {
   footSchema,
   gaitSchema,
@@ -134,4 +135,31 @@ export interface FootprintMatch extends FootprintCandidate {
   score: number;
   matchedTraits: FootprintTrait[];
   mismatchedTraits: FootprintTrait[];
+}
+
+export interface IllustratedRecord extends FootprintCandidate {
+  form: FootprintForm;
+}
+
+/** What a species page shows: the species' own record, or the footprint of its taxon. */
+export type SpeciesTracks =
+  | ({ level: 'species' } & IllustratedRecord)
+  | { level: 'taxon'; taxonFootprint: TaxonFootprint; form: FootprintForm };
+
+export interface SimilarCandidate extends FootprintCandidate {
+  decidingTrait: string;
+}
+
+export interface DecidingTrait {
+  firstSpecies: SpeciesSummary;
+  secondSpecies: SpeciesSummary;
+  text: string;
+}
+
+export interface FootprintComparison {
+  species: SpeciesSummary[];
+  /** Omits a species that has no footprint record. */
+  illustratedRecords: IllustratedRecord[];
+  /** One item for each pair of `species` that the catalog lists as similar. */
+  decidingTraits: DecidingTrait[];
 }

@@ -9,6 +9,7 @@ import type {
 import type { UnitSystem } from '../../types/settings';
 import { FOOT_LABELS } from '../journal/trackLabels';
 import { formatMeasurementRange } from '../units/formatMeasurement';
+import { formatCount } from '../units/formatNumber';
 
 export const SHAPE_LABELS: Record<FootprintShape, string> = {
   ovalPaw: 'Oval paw',
@@ -50,4 +51,30 @@ export function formatDimension(
     return `approx. ${text}`;
   }
   return minMm === maxMm ? `about ${text}` : text;
+}
+
+/** Length by width on one line, qualified once. */
+export function formatFootSize(
+  { length, width }: FootRecord,
+  unitSystem: UnitSystem,
+): string {
+  const isApproximate = length.isApproximate || width.isApproximate;
+  const lengthText = formatDimension({ ...length, isApproximate }, unitSystem);
+  const widthText = formatMeasurementRange(
+    width.minMm,
+    width.maxMm,
+    'footprintMm',
+    unitSystem,
+  );
+  return `${lengthText} × ${widthText}`;
+}
+
+export function formatToesAndClaws(
+  toeCount: number,
+  claws: ClawFrequency,
+): string {
+  const toeText = formatCount(toeCount, 'toe');
+  return claws === 'never'
+    ? toeText
+    : `${toeText}, claws ${CLAW_LABELS[claws].toLowerCase()}`;
 }

@@ -1,7 +1,8 @@
 /** Lookups in the table of species whose footprints are easily confused. */
 import type { SimilarSpeciesPair } from '../../types/footprint';
+import type { SpeciesPresence, SpeciesSummary } from '../../types/species';
 
-export interface SimilarSpecies {
+interface SimilarSpecies {
   speciesId: string;
   decidingTrait: string;
 }
@@ -28,4 +29,17 @@ export function findDecidingTrait(
     ({ speciesId }) => speciesId === secondSpeciesId,
   );
   return similarSpecies?.decidingTrait ?? null;
+}
+
+export function moveOutOfRangeLast<Item extends { species: SpeciesSummary }>(
+  items: readonly Item[],
+  presence: SpeciesPresence | null,
+): Item[] {
+  function isOutOfRange({ species }: Item): boolean {
+    return presence?.getLevel(species) === 'outOfRange';
+  }
+  return [
+    ...items.filter(item => !isOutOfRange(item)),
+    ...items.filter(isOutOfRange),
+  ];
 }

@@ -1,0 +1,48 @@
+/** The footer of the footprint key: the leading or selected species, and Compare. */
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { SPACING } from '../../theme/metrics';
+import type { SpeciesSummary } from '../../types/species';
+import AppText from '../common/AppText';
+import Button from '../common/Button';
+import Touchable from '../common/Touchable';
+
+interface ComparisonBarProps {
+  title: string;
+  species: readonly SpeciesSummary[];
+  onShowMatches: () => void;
+  onCompare: () => void;
+}
+
+export default function ComparisonBar({
+  title,
+  species,
+  onShowMatches,
+  onCompare,
+}: ComparisonBarProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const names = species.map(({ commonName }) => commonName).join(', ');
+  return (
+    <View style={!isLargeText && styles.row}>
+      <Touchable
+        aria-label={`${title}: ${names}. Show matches`}
+        onPress={onShowMatches}
+        style={!isLargeText && styles.summary}
+      >
+        <AppText variant="label" color="heading">
+          {title}
+        </AppText>
+        <AppText variant="detail" numberOfLines={isLargeText ? 1 : 2}>
+          {names}
+        </AppText>
+      </Touchable>
+      <Button label="Compare" onPress={onCompare} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.cardGap },
+  summary: { flex: 1, justifyContent: 'center' },
+});

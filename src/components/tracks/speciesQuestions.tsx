@@ -1,0 +1,160 @@
+/** The picture questions of Quick identify about the animal itself. */
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  CONTINENT_LABELS,
+  DIET_LABELS,
+  SPECIES_TYPE_LABELS,
+} from '../../domain/labels';
+import { SIZE_CLASS_THRESHOLDS_CM } from '../../domain/tracks/traitScore';
+import { formatMeasurement } from '../../domain/units/formatMeasurement';
+import { RADII } from '../../theme/metrics';
+import { CONTINENTS, type Continent } from '../../types/geography';
+import type { UnitSystem } from '../../types/settings';
+import {
+  DIETS,
+  SPECIES_TYPES,
+  type Diet,
+  type SpeciesType,
+} from '../../types/species';
+import type { ClawAnswer, SizeClass } from '../../types/traitQuery';
+import Icon, { type IconName } from '../common/Icon';
+import PlaceholderImage from '../species/PlaceholderImage';
+import type { ChoiceQuestion } from './createChoiceStep';
+import { CLAW_QUESTION, renderExampleFootprint } from './footprintQuestions';
+
+const PICTURE_SIZE = 56;
+
+const TYPE_SILHOUETTE_KEYS: Record<SpeciesType, string> = {
+  mammal: 'wolf',
+  bird: 'songbird',
+  reptile: 'lizard',
+  amphibian: 'game-icons-frog',
+  fish: 'fish',
+  insect: 'butterfly',
+  other: 'game-icons-snail',
+};
+
+const CONTINENT_SILHOUETTE_KEYS: Record<Continent, string> = {
+  Africa: 'giraffe',
+  Asia: 'panda',
+  Europe: 'hedgehog',
+  NorthAmerica: 'game-icons-bison',
+  SouthAmerica: 'llama',
+  Oceania: 'game-icons-kangaroo',
+  Antarctica: 'game-icons-penguin',
+};
+
+const DIET_EXAMPLES: Record<Diet, { icon: IconName; food: string }> = {
+  carnivore: { icon: 'food-drumstick', food: 'Meat' },
+  herbivore: { icon: 'leaf', food: 'Plants' },
+  omnivore: { icon: 'fruit-cherries', food: 'A bit of everything' },
+  insectivore: { icon: 'bug', food: 'Insects' },
+  piscivore: { icon: 'fish', food: 'Fish' },
+};
+
+function renderSilhouette(silhouetteKey: string): ReactElement {
+  return (
+    <View style={styles.silhouette}>
+      <PlaceholderImage
+        species={{ silhouetteKey, habitat: null, pawIllustrationKey: null }}
+        width={PICTURE_SIZE}
+        height={PICTURE_SIZE}
+      />
+    </View>
+  );
+}
+
+export const TYPE_QUESTION: ChoiceQuestion<SpeciesType> = {
+  title: 'Type',
+  question: 'What type of animal is it?',
+  hint: 'Answer what you know, and skip the rest.',
+  options: SPECIES_TYPES.map(type => ({
+    value: type,
+    label: SPECIES_TYPE_LABELS[type],
+    picture: renderSilhouette(TYPE_SILHOUETTE_KEYS[type]),
+  })),
+};
+
+export function createSizeClassQuestion(
+  unitSystem: UnitSystem,
+): ChoiceQuestion<SizeClass> {
+  const { small, medium, large } = SIZE_CLASS_THRESHOLDS_CM;
+  const [smallText, mediumText, largeText] = [small, medium, large].map(
+    thresholdCm => formatMeasurement(thresholdCm, 'bodyLengthCm', unitSystem),
+  );
+  return {
+    title: 'Size',
+    question: 'How big is it?',
+    hint: 'Judge the length of its body. Leave out a mammal’s or lizard’s tail.',
+    minTileWidth: 136,
+    options: [
+      {
+        value: 'tiny',
+        label: 'Tiny',
+        detail: `Under ${smallText}`,
+        picture: renderSilhouette('mouse'),
+      },
+      {
+        value: 'small',
+        label: 'Small',
+        detail: `${smallText} to ${mediumText}`,
+        picture: renderSilhouette('game-icons-rabbit'),
+      },
+      {
+        value: 'medium',
+        label: 'Medium',
+        detail: `${mediumText} to ${largeText}`,
+        picture: renderSilhouette('fox'),
+      },
+      {
+        value: 'large',
+        label: 'Large',
+        detail: `Over ${largeText}`,
+        picture: renderSilhouette('moose'),
+      },
+    ],
+  };
+}
+
+export const DIET_QUESTION: ChoiceQuestion<Diet> = {
+  title: 'Diet',
+  question: 'What does it eat?',
+  hint: 'Skip this unless you saw it feeding, or know the kind of animal.',
+  options: DIETS.map(diet => ({
+    value: diet,
+    label: DIET_LABELS[diet],
+    detail: DIET_EXAMPLES[diet].food,
+    picture: <Icon name={DIET_EXAMPLES[diet].icon} size={40} color="artwork" />,
+  })),
+};
+
+export const CONTINENT_QUESTION: ChoiceQuestion<Continent> = {
+  title: 'Continent',
+  question: 'On which continent?',
+  hint: 'Central America and the Caribbean count as North America.',
+  options: CONTINENTS.map(continent => ({
+    value: continent,
+    label: CONTINENT_LABELS[continent],
+    picture: renderSilhouette(CONTINENT_SILHOUETTE_KEYS[continent]),
+  })),
+};
+
+export const CLAW_VISIBILITY_QUESTION: ChoiceQuestion<ClawAnswer> = {
+  title: 'Claws',
+  question: 'Are claws visible in its print?',
+  hint: CLAW_QUESTION.hint,
+  options: [
+    { value: 'yes', label: 'Yes', picture: renderExampleFootprint('wolf') },
+    { value: 'no', label: 'No', picture: renderExampleFootprint('cougar') },
+    {
+      value: 'unknown',
+      label: 'Unknown',
+      picture: <Icon name="help" size={PICTURE_SIZE} color="artwork" />,
+    },
+  ],
+};
+
+const styles = StyleSheet.create({
+  silhouette: { overflow: 'hidden', borderRadius: RADII.medium },
+});

@@ -1,0 +1,37 @@
+/** Chooses the species of a comparison and finds what tells them apart. */
+import type { DecidingTrait, SimilarSpeciesPair } from '../../types/footprint';
+import type { SpeciesSummary } from '../../types/species';
+import { findDecidingTrait } from './similarSpecies';
+
+const MIN_COMPARED_COUNT = 2;
+export const MAX_COMPARED_COUNT = 3;
+
+/** Without a selection, returns the leaders. A single selection is paired with the leader. */
+export function chooseComparedSpecies(
+  rankedSpecies: readonly SpeciesSummary[],
+  selectedIds: readonly string[],
+): SpeciesSummary[] {
+  const selectedSpecies = rankedSpecies.filter(({ id }) =>
+    selectedIds.includes(id),
+  );
+  const otherSpecies = rankedSpecies.filter(
+    ({ id }) => !selectedIds.includes(id),
+  );
+  const comparedCount =
+    selectedSpecies.length === 0
+      ? MAX_COMPARED_COUNT
+      : Math.max(MIN_COMPARED_COUNT, selectedSpecies.length);
+  return [...selectedSpecies, ...otherSpecies].slice(0, comparedCount);
+}
+
+export function listDecidingTraits(
+  species: readonly SpeciesSummary[],
+  pairs: readonly SimilarSpeciesPair[],
+): DecidingTrait[] {
+  return species.flatMap((firstSpecies, index) =>
+    species.slice(index + 1).flatMap(secondSpecies => {
+      const text = findDecidingTrait(pairs, firstSpecies.id, secondSpecies.id);
+      return text === null ? [] : { firstSpecies, secondSpecies, text };
+    }),
+  );
+}

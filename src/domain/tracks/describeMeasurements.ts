@@ -1,0 +1,33 @@
+/** User-facing text on how a record's sizes were measured and where they come from. */
+import type { FootprintRecord } from '../../types/footprint';
+
+const HOST_NAME_PATTERN = /^https?:\/\/(?:www\.)?([^/?#]+).*$/i;
+
+export function getSourceName(sourceUrl: string): string {
+  return sourceUrl.replace(HOST_NAME_PATTERN, '$1');
+}
+
+function describeClawConvention({ feet }: FootprintRecord): string | null {
+  const conventions = feet
+    .filter(foot => foot.claws !== 'never')
+    .map(foot => foot.clawsInLength);
+  if (conventions.includes('yes')) {
+    return 'The source’s length includes the claws.';
+  }
+  if (conventions.includes('unstated')) {
+    return 'The source doesn’t say whether its length includes the claws.';
+  }
+  return conventions.length > 0 ? 'Lengths leave out the claws.' : null;
+}
+
+export function describeMeasurements(record: FootprintRecord): string {
+  const hasApproximateSize = record.feet.some(
+    ({ length, width }) => length.isApproximate || width.isApproximate,
+  );
+  const sentences = [
+    describeClawConvention(record),
+    hasApproximateSize &&
+      'Sizes marked “approx.” are approximate: our own estimates, with no published source.',
+  ];
+  return sentences.filter(Boolean).join(' ');
+}
