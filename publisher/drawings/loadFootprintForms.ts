@@ -6,7 +6,7 @@ import {
 } from '../../src/domain/drawing/footDrawing';
 import { OUTLINE_PATTERN } from '../../src/domain/drawing/outline';
 import {
-  footprintPartKindSchema,
+  footprintPartSchema,
   type FootprintForm,
 } from '../../src/types/drawing';
 import type { ContentSource } from '../content/contentSource';
@@ -14,8 +14,7 @@ import { listFileKeys, readJsonFile } from './drawingFiles';
 
 const SUBDIRECTORY = 'drawings/footprints';
 
-const partSchema = z.object({
-  kind: footprintPartKindSchema,
+const partSchema = footprintPartSchema.extend({
   outline: z
     .string()
     .regex(
@@ -28,7 +27,7 @@ const footPartsSchema = z
   .array(partSchema)
   .refine(
     parts => parts.some(isMeasuredPart),
-    'expected at least one part that is not a claw, dewclaw or hallux',
+    'expected at least one measured part, such as a toe, pad or hoof',
   )
   .transform(createFootDrawing);
 

@@ -1,19 +1,16 @@
 /** Resolves the silhouette of a species from content/silhouettes.csv. */
 import { z } from 'zod';
 import type { SpeciesSummary } from '../../src/types/species';
-import {
-  assertNoIssues,
-  ContentError,
-  type ContentIssue,
-} from '../content/ContentError';
+import { assertNoIssues, ContentError } from '../content/ContentError';
 import type { ContentSource } from '../content/contentSource';
 import { textCell } from '../content/csvCells';
 import { readCsvTable, type CsvRow } from '../content/readCsvTable';
+import { checkUniqueColumn } from '../content/rowIssues';
 
 const FILE_NAME = 'silhouettes.csv';
 
 const rowSchema = z.object({
-  taxon: textCell,
+  taxon: textCell.toLowerCase(),
   silhouette: textCell.toLowerCase(),
 });
 
@@ -29,25 +26,10 @@ interface SilhouetteTable {
   resolveKey(taxonomy: Taxonomy): string;
 }
 
-function indexRowsByTaxon(rows: SilhouetteRow[]): Map<string, SilhouetteRow> {
-  const rowsByTaxon = new Map<string, SilhouetteRow>();
-  const issues: ContentIssue[] = [];
-  for (const row of rows) {
-    const firstRow = rowsByTaxon.get(row.taxon.toLowerCase());
-    if (firstRow) {
-      const message = `taxon "${row.taxon}" duplicates row ${firstRow.rowNumber}`;
-      issues.push({ fileName: FILE_NAME, rowNumber: row.rowNumber, message });
-    } else {
-      rowsByTaxon.set(row.taxon.toLowerCase(), row);
-    }
-  }
-  assertNoIssues(issues);
-  return rowsByTaxon;
-}
-
 export function loadSilhouettes(source: ContentSource): SilhouetteTable {
   const rows = readCsvTable(source, FILE_NAME, rowSchema);
-  const rowsByTaxon = indexRowsByTaxon(rows);
+  assertNoIssues(checkUniqueColumn(rows, 'taxon'));
+  const rowsByTaxon = new Map(rows.map(row => [row.taxon, row]));
 
   function resolveKey({
     scientificName,

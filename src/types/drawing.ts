@@ -51,10 +51,12 @@ export const footprintPartKindSchema = z.enum([
 ]);
 export type FootprintPartKind = z.infer<typeof footprintPartKindSchema>;
 
-const footprintPartSchema = z.object({
+export const footprintPartSchema = z.object({
   kind: footprintPartKindSchema,
   /** Control points of a closed spline, "x,y x,y! ...", where "!" marks a corner. */
   outline: z.string(),
+  /** Overrides the default for `kind`, such as for a wrist pad behind the main pad. */
+  isMeasured: z.boolean().optional(),
 });
 export type FootprintPart = z.infer<typeof footprintPartSchema>;
 

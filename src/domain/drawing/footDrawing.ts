@@ -15,7 +15,7 @@ const UNMEASURED_KINDS: readonly FootprintPartKind[] = [
 ];
 
 export function isMeasuredPart(part: FootprintPart): boolean {
-  return !UNMEASURED_KINDS.includes(part.kind);
+  return part.isMeasured ?? !UNMEASURED_KINDS.includes(part.kind);
 }
 
 function calculatePartsBox(parts: FootprintPart[]): Box {

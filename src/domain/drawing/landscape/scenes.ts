@@ -220,7 +220,10 @@ export const SCENES: Record<Landscape, SceneElement[]> = {
     { terrain: 'hills', color: 'far', baseY: 146, height: 22, spacing: 110 },
     { terrain: 'hills', color: 'water', baseY: 138, height: 0, spacing: 400 },
     {
-      sprites: [['headland', 'middle']],
+      sprites: [
+        ['headland', 'middle'],
+        ['headlandVegetation', 'foreground'],
+      ],
       xRanges: CENTER,
       baseY: [164, 172],
       height: [62, 86],

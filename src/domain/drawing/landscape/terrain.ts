@@ -33,10 +33,14 @@ function createCorner(x: number, y: number): ControlPoint {
 }
 
 function buildBandPath(skyline: DrawingPoint[]): string {
+  const first = skyline[0];
+  const last = skyline[skyline.length - 1];
   return convertPointsToSvgPath([
-    ...skyline,
-    createCorner(skyline[skyline.length - 1].x, LANDSCAPE_VIEW_BOX.height),
-    createCorner(skyline[0].x, LANDSCAPE_VIEW_BOX.height),
+    createCorner(first.x, first.y),
+    ...skyline.slice(1, -1),
+    createCorner(last.x, last.y),
+    createCorner(last.x, LANDSCAPE_VIEW_BOX.height),
+    createCorner(first.x, LANDSCAPE_VIEW_BOX.height),
   ]);
 }
 
