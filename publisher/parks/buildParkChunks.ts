@@ -4,42 +4,21 @@ import {
   PARK_CHUNK_NAMES,
   parkColumnsSchema,
   speciesParksRowSchema,
-  type SpeciesParksRow,
 } from '../../src/domain/parks/parkChunks';
 import { serializeSearchIndex } from '../../src/domain/search/searchIndex';
-import { parkDetailsSchema, type Park } from '../../src/types/park';
+import { parkDetailsSchema } from '../../src/types/park';
+import { buildRowShards } from '../buildRowShards';
 import type { ChunkMap, ContentSource } from '../content/contentSource';
-import { buildSpeciesShards } from '../species/buildSpeciesChunks';
+import { loadRanges } from '../ranges/loadRanges';
 import { loadSpecies } from '../species/loadSpecies';
+import { listParksBySpecies } from './listParksBySpecies';
 import { loadParks } from './loadParks';
 
 const FEATURED_SEARCH_PROMINENCE = 2;
 
-/** Returns one row for each of `speciesIds`. */
-function invertSpeciesLists(
-  parks: readonly Park[],
-  speciesIds: readonly string[],
-): SpeciesParksRow[] {
-  const rowsBySpeciesId = new Map<string, SpeciesParksRow>(
-    speciesIds.map(id => [id, { signature: [], recorded: [] }]),
-  );
-  parks.forEach((park, parkIndex) => {
-    for (const speciesId of new Set([
-      ...park.speciesIds,
-      ...park.recordedSpeciesIds,
-    ])) {
-      const evidenceKind = park.speciesIds.includes(speciesId)
-        ? 'signature'
-        : 'recorded';
-      rowsBySpeciesId.get(speciesId)?.[evidenceKind].push(parkIndex);
-    }
-  });
-  return [...rowsBySpeciesId.values()];
-}
-
 export function buildParkChunks(source: ContentSource): ChunkMap {
   const parks = source.loadOnce(loadParks);
-  const speciesIds = source.loadOnce(loadSpecies).species.map(({ id }) => id);
+  const { species } = source.loadOnce(loadSpecies);
   return {
     [PARK_CHUNK_NAMES.index]: encodeTable(
       parks,
@@ -51,14 +30,14 @@ export function buildParkChunks(source: ContentSource): ChunkMap {
         prominence: park.isFeatured ? FEATURED_SEARCH_PROMINENCE : 0,
       })),
     ),
-    ...buildSpeciesShards(
+    ...buildRowShards(
       PARK_CHUNK_NAMES.detailsPrefix,
       parks,
       parkDetailsSchema.keyof().options,
     ),
-    ...buildSpeciesShards(
+    ...buildRowShards(
       PARK_CHUNK_NAMES.bySpeciesPrefix,
-      invertSpeciesLists(parks, speciesIds),
+      listParksBySpecies(parks, species, source.loadOnce(loadRanges)),
       speciesParksRowSchema.keyof().options,
     ),
   };

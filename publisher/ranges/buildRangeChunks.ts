@@ -1,18 +1,16 @@
 /** Builds the range chunks: species shards, presence rows, continents and the world outline. */
-import { sort } from 'd3-array';
 import type { z } from 'zod';
-import { ROW_COUNT } from '../../src/domain/ranges/cellGrid';
 import {
-  getPresenceChunkName,
   RANGE_CHUNK_NAMES,
   storedRangeSchema,
   type coarseChunkSchema,
-  type ContinentCells,
 } from '../../src/domain/ranges/rangeChunks';
 import { encodeDeltas, encodeRuns } from '../../src/domain/ranges/runEncoding';
+import { CONTINENTS } from '../../src/types/geography';
+import { buildRowShards } from '../buildRowShards';
 import type { ChunkMap, ContentSource } from '../content/contentSource';
-import { buildSpeciesShards } from '../species/buildSpeciesChunks';
 import { loadSpecies } from '../species/loadSpecies';
+import { buildPresenceChunks } from './buildPresenceChunks';
 import { buildWorldOutline } from './buildWorldOutline';
 import { loadRanges } from './loadRanges';
 import { loadContinentCells } from './loadRegions';
@@ -45,58 +43,28 @@ function encodeCoarseRanges(
   };
 }
 
-/** Encodes one grid row of each continent, or every row if `row` is omitted. */
-function encodeContinents(
-  continentCells: ContinentCells,
-  row?: number,
-): Record<string, string> {
-  return Object.fromEntries(
-    Object.entries(continentCells).map(([continent, runs]) => [
-      continent,
-      encodeRuns(runs.filter(run => row === undefined || run.row === row)),
-    ]),
-  );
-}
-
-function buildPresenceChunks(source: ContentSource): ChunkMap {
-  const { species } = source.loadOnce(loadSpecies);
-  const { presenceRunsByRow } = source.loadOnce(loadRanges);
-  const speciesIndexById = Object.fromEntries(
-    species.map((record, index) => [record.id, index]),
-  );
-  const chunks: ChunkMap = {};
-  for (let row = 0; row < ROW_COUNT; row++) {
-    // Column order keeps the deltas, and so the encoded text, short.
-    const entries = sort(
-      presenceRunsByRow.get(row) ?? [],
-      entry => entry.run.column,
-    );
-    chunks[getPresenceChunkName(row)] = {
-      speciesIndexes: encodeDeltas(
-        entries.map(entry => speciesIndexById[entry.speciesId]),
-      ),
-      runs: encodeRuns(entries.map(entry => entry.run)),
-      continents: encodeContinents(source.loadOnce(loadContinentCells), row),
-    };
-  }
-  return chunks;
-}
-
 export function buildRangeChunks(source: ContentSource): ChunkMap {
+  const continentCells = source.loadOnce(loadContinentCells);
   const { rangesBySpeciesId } = source.loadOnce(loadRanges);
   const ranges = source
     .loadOnce(loadSpecies)
     .species.map(record => rangesBySpeciesId.get(record.id));
   return {
-    ...buildSpeciesShards(
+    ...buildRowShards(
       RANGE_CHUNK_NAMES.speciesPrefix,
       ranges.map(encodeRange),
       storedRangeSchema.keyof().options,
     ),
-    ...buildPresenceChunks(source),
+    ...buildPresenceChunks(
+      ranges.map(range => range?.presenceCells ?? []),
+      continentCells,
+    ),
     [RANGE_CHUNK_NAMES.coarse]: encodeCoarseRanges(ranges),
-    [RANGE_CHUNK_NAMES.continents]: encodeContinents(
-      source.loadOnce(loadContinentCells),
+    [RANGE_CHUNK_NAMES.continents]: Object.fromEntries(
+      CONTINENTS.map(continent => [
+        continent,
+        encodeRuns(continentCells[continent]),
+      ]),
     ),
     [RANGE_CHUNK_NAMES.worldOutline]: buildWorldOutline(),
   };

@@ -48,7 +48,7 @@ function loadCountryRings(): Position[][] {
       polygonEnd: () => undefined,
     }),
   );
-  return rings;
+  return rings.filter(ring => ring.length >= 3).map(ring => [...ring, ring[0]]);
 }
 
 /** Decode the result with `worldOutlineChunkSchema`. */

@@ -33,15 +33,9 @@ import {
   type ResolvedRange,
 } from './resolveRange';
 
-export interface SpeciesRun {
-  speciesId: string;
-  run: CellRun;
-}
-
 export interface RangeContent {
   /** In index order. Domestic animals have no range. */
   rangesBySpeciesId: ReadonlyMap<string, ResolvedRange>;
-  presenceRunsByRow: ReadonlyMap<number, readonly SpeciesRun[]>;
   /** Never true on the evidence of a continent or a large country alone. */
   isInRange(speciesId: string, coordinates: Coordinates): boolean;
   /** The species for which `isInRange` is true, in index order. */
@@ -146,7 +140,6 @@ export function loadRanges(source: ContentSource): RangeContent {
 
   return {
     rangesBySpeciesId,
-    presenceRunsByRow,
     isInRange(speciesId: string, coordinates: Coordinates): boolean {
       const { row, column } = findCell(coordinates);
       const runs = rangesBySpeciesId.get(speciesId)?.presenceCells ?? [];

@@ -1,9 +1,8 @@
 /** Loads species.csv and profiles/*.csv, checks them and merges them into one record per species. */
-import { readdirSync } from 'node:fs';
-import path from 'node:path';
 import { sortByCommonName } from '../../src/domain/species/nameOrder';
 import { assertNoIssues } from '../content/ContentError';
 import type { ContentSource } from '../content/contentSource';
+import { readCsvDirectory } from '../content/readCsvDirectory';
 import { readCsvTable } from '../content/readCsvTable';
 import {
   checkLinkedColumn,
@@ -32,19 +31,9 @@ export interface SpeciesContent {
 }
 
 export const SPECIES_FILE_NAME = 'species.csv';
-const PROFILES_DIRECTORY = 'profiles';
 
 export function loadProfileRows(source: ContentSource): ProfileRow[] {
-  return readdirSync(path.join(source.directory, PROFILES_DIRECTORY))
-    .filter(fileName => /^[^.~].*\.csv$/i.test(fileName))
-    .sort()
-    .flatMap(fileName =>
-      readCsvTable(
-        source,
-        `${PROFILES_DIRECTORY}/${fileName}`,
-        profileRowSchema,
-      ),
-    );
+  return readCsvDirectory(source, 'profiles', profileRowSchema);
 }
 
 export function loadSpecies(source: ContentSource): SpeciesContent {

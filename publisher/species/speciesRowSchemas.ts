@@ -5,11 +5,11 @@ import {
   DIETS,
   HABITATS,
   IUCN_STATUSES,
+  MAX_PROMINENCE,
   SPECIES_TYPES,
 } from '../../src/types/species';
 import {
   FIGURE_KINDS,
-  MAX_PROMINENCE,
   SIZE_MEASURES,
   SOURCE_IDS,
   SPECIES_TRAITS,

@@ -3,6 +3,7 @@ import {
   columnarTableSchema,
   readTableRow,
 } from '../domain/catalog/columnarTable';
+import { getShardPosition } from '../domain/catalog/sharding';
 import {
   PARK_CHUNK_NAMES,
   parkIndexChunkSchema,
@@ -11,7 +12,6 @@ import {
   searchIndexSchema,
   type SearchIndex,
 } from '../domain/search/searchIndex';
-import { getShardPosition } from '../domain/species/speciesChunks';
 import type { Catalog } from '../types/catalog';
 import { parkDetailsSchema, type Park, type ParkIndex } from '../types/park';
 

@@ -4,6 +4,7 @@ import { findCell } from '../domain/ranges/cellGrid';
 import {
   coarseChunkSchema,
   continentCellsSchema,
+  getPresenceBand,
   getPresenceChunkName,
   presenceChunkSchema,
   RANGE_CHUNK_NAMES,
@@ -54,12 +55,15 @@ export async function loadSpeciesPresence(
   coordinates: Coordinates,
 ): Promise<SpeciesPresence> {
   const { row } = findCell(coordinates);
-  const [{ species }, gridRow, coarse] = await Promise.all([
+  const [{ species }, band, coarse] = await Promise.all([
     loadSpeciesIndex(catalog),
-    catalog.loadChunk(getPresenceChunkName(row), presenceChunkSchema),
+    catalog.loadChunk(
+      getPresenceChunkName(getPresenceBand(row)),
+      presenceChunkSchema,
+    ),
     catalog.loadChunk(RANGE_CHUNK_NAMES.coarse, coarseChunkSchema),
   ]);
-  return createSpeciesPresence(coordinates, species, gridRow, coarse);
+  return createSpeciesPresence(coordinates, species, band, coarse);
 }
 
 /** One polygon per country or island, without holes, split at the antimeridian. */

@@ -4,14 +4,13 @@ import {
   columnarTableSchema,
   readTableRow,
 } from '../domain/catalog/columnarTable';
+import { getShardPosition } from '../domain/catalog/sharding';
 import { createSpeciesProfile } from '../domain/species/createSpeciesProfile';
 import {
   familyChunkSchema,
   firstPageChunkSchema,
   getFamilyChunkName,
-  getShardPosition,
   indexChunkSchema,
-  namesChunkSchema,
   SPECIES_CHUNK_NAMES,
   taxaChunkSchema,
   type FirstSpeciesPage,
@@ -26,7 +25,6 @@ import type { SpeciesIndex, SpeciesSummary } from '../types/species';
 import {
   speciesDetailsSchema,
   type FamilyProfile,
-  type SpeciesNames,
   type SpeciesProfile,
   type Taxon,
 } from '../types/speciesProfile';
@@ -40,13 +38,6 @@ export function loadFirstSpeciesPage(
 
 export function loadSpeciesIndex(catalog: Catalog): Promise<SpeciesIndex> {
   return catalog.loadChunk(SPECIES_CHUNK_NAMES.index, indexChunkSchema);
-}
-
-/** Returns one item per species, in index order. */
-export function loadSpeciesNames(
-  catalog: Catalog,
-): Promise<readonly SpeciesNames[]> {
-  return catalog.loadChunk(SPECIES_CHUNK_NAMES.names, namesChunkSchema);
 }
 
 /** Reads a species' row from the shards named `chunkPrefix`, or null for an unknown id. */

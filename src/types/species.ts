@@ -51,6 +51,8 @@ export const HABITATS = [
 export const habitatSchema = z.enum(HABITATS);
 export type Habitat = z.infer<typeof habitatSchema>;
 
+export const MAX_PROMINENCE = 3;
+
 export interface SpeciesSummary {
   id: string;
   commonName: string;
@@ -65,6 +67,8 @@ export interface SpeciesSummary {
   sizeMaxCm: number | null;
   isDomestic: boolean;
   hasFullProfile: boolean;
+  /** 0 for a short profile, up to `MAX_PROMINENCE` for a household name. */
+  prominence: number;
   habitat: Habitat | null;
   silhouetteKey: string;
   pawIllustrationKey: string | null;
@@ -76,7 +80,7 @@ export interface SpeciesIndex {
   speciesById: ReadonlyMap<string, SpeciesSummary>;
 }
 
-/** `sameContinent` applies to species whose range is known only by continent. */
+/** `sameContinent` applies to species whose range is known only by continent or large country. */
 export type PresenceLevel = 'inRange' | 'sameContinent' | 'outOfRange';
 
 export interface SpeciesPresence {

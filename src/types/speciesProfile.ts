@@ -54,8 +54,6 @@ export const SPECIES_TRAITS = [
 ] as const;
 export type SpeciesTrait = (typeof SPECIES_TRAITS)[number];
 
-export const MAX_PROMINENCE = 3;
-
 const nullableText = z.string().nullable();
 const nullableFigure = z.number().positive().nullable();
 
@@ -114,12 +112,6 @@ export interface SpeciesProfile extends SpeciesSummary, SpeciesDetails {
   rangeGeoJsonKey: string | null;
   referenceLinks: readonly ReferenceLink[];
   soundQuery: string | null;
-}
-
-export interface SpeciesNames {
-  otherNames: readonly string[];
-  /** 0 for a short profile, up to `MAX_PROMINENCE` for a household name. */
-  prominence: number;
 }
 
 export interface TaxonGroup {

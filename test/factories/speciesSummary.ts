@@ -18,6 +18,7 @@ export function createSpeciesSummary(
     sizeMaxCm: 90,
     isDomestic: false,
     hasFullProfile: true,
+    prominence: 3,
     habitat: 'forest',
     silhouetteKey: 'fox',
     pawIllustrationKey: 'red-fox',

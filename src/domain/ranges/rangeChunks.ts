@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { continentSchema, type GeoBounds } from '../../types/geography';
 import { sourceIdSchema } from '../../types/speciesProfile';
 import { RANGE_KINDS } from '../../types/speciesRange';
+import { ROW_COUNT } from './cellGrid';
 import { encodedDeltasSchema, encodedRunsSchema } from './runEncoding';
 
 export const RANGE_CHUNK_NAMES = {
@@ -15,8 +16,16 @@ export const RANGE_CHUNK_NAMES = {
 
 export const OUTLINE_UNITS_PER_DEGREE = 50;
 
-export function getPresenceChunkName(row: number): string {
-  return `ranges/presence-${row}`;
+/** The app looks up presence by bands of one degree of latitude, which halves the chunks' size. */
+const ROWS_PER_BAND = 2;
+export const PRESENCE_BAND_COUNT = ROW_COUNT / ROWS_PER_BAND;
+
+export function getPresenceBand(row: number): number {
+  return Math.floor(row / ROWS_PER_BAND);
+}
+
+export function getPresenceChunkName(band: number): string {
+  return `ranges/presence-${band}`;
 }
 
 const boundsSchema = z
@@ -39,7 +48,7 @@ export const continentCellsSchema = z.record(
 );
 export type ContinentCells = z.infer<typeof continentCellsSchema>;
 
-/** One grid row. `speciesIndexes[i]` is the species that occupies `runs[i]`. */
+/** One latitude band. `speciesIndexes[i]` is the species that occupies `runs[i]`. */
 export const presenceChunkSchema = z.object({
   speciesIndexes: encodedDeltasSchema,
   runs: encodedRunsSchema,
@@ -66,11 +75,9 @@ const outlineRingSchema = z
     ]),
   );
 
-export const worldOutlineChunkSchema = z
-  .array(outlineRingSchema)
-  .transform(
-    (rings): MultiPolygon => ({
-      type: 'MultiPolygon',
-      coordinates: rings.map(ring => [ring]),
-    }),
-  );
+export const worldOutlineChunkSchema = z.array(outlineRingSchema).transform(
+  (rings): MultiPolygon => ({
+    type: 'MultiPolygon',
+    coordinates: rings.map(ring => [ring]),
+  }),
+);

@@ -1,4 +1,4 @@
-/** Decides which species live at a position, from that grid row's chunk. */
+/** Decides which species live at a position, from its latitude band's chunk. */
 import {
   CONTINENTS,
   type Continent,
@@ -29,15 +29,15 @@ function findContinents(
 export function createSpeciesPresence(
   coordinates: Coordinates,
   species: readonly SpeciesSummary[],
-  gridRow: PresenceChunk,
+  band: PresenceChunk,
   coarse: CoarseChunk,
 ): SpeciesPresence {
   const { column } = findCell(coordinates);
-  const landContinents = findContinents(gridRow, column, 0);
+  const landContinents = findContinents(band, column, 0);
   const continents =
     landContinents.length > 0
       ? landContinents
-      : findContinents(gridRow, column, OFFSHORE_MARGIN_COLUMNS);
+      : findContinents(band, column, OFFSHORE_MARGIN_COLUMNS);
 
   function collectIds(
     speciesIndexes: number[],
@@ -51,8 +51,8 @@ export function createSpeciesPresence(
     });
     return ids;
   }
-  const inRangeIds = collectIds(gridRow.speciesIndexes, index =>
-    isColumnInRun(column, gridRow.runs[index]),
+  const inRangeIds = collectIds(band.speciesIndexes, index =>
+    isColumnInRun(column, band.runs[index]),
   );
   const withinLimitsIds = collectIds(coarse.speciesIndexes, index =>
     isInBounds(coordinates, {

@@ -20,24 +20,18 @@ interface Raster {
   firstColumn: number;
 }
 
-/** Small ranges are supersampled and wide ones downsampled, which bounds the tracing time. */
-const SAMPLES_PER_CELL_OPTIONS = [4, 2, 1];
-const MIN_SAMPLES_PER_CELL = 0.5;
-const MAX_SAMPLE_COUNT = 12000;
-const PADDING_SAMPLES = 4;
-const BLUR_RADIUS_CELLS = 0.5;
-const CONTOUR_THRESHOLD = 0.5;
-/** Weight of the unblurred cells, which keeps one-cell islands and holes from vanishing. */
-const SHARP_WEIGHT = 0.52;
+/** A range with a larger extent is traced at half resolution, which bounds the tracing time. */
+const MAX_FULL_RESOLUTION_CELL_COUNT = 20000;
+const PADDING_SAMPLES = 3;
+const BLUR_RADIUS_CELLS = 1;
+const CONTOUR_THRESHOLD = 0.45;
+const ISOLATED_CELL_GAIN = 1.3;
 const COORDINATE_PRECISION = 100;
 
 function rasterizeRuns(runs: readonly CellRun[]): Raster {
   const { firstRow, endRow, firstColumn, endColumn } = calculateExtent(runs);
   const cellCount = (endRow - firstRow) * (endColumn - firstColumn);
-  const samplesPerCell =
-    SAMPLES_PER_CELL_OPTIONS.find(
-      option => cellCount * option ** 2 <= MAX_SAMPLE_COUNT,
-    ) ?? MIN_SAMPLES_PER_CELL;
+  const samplesPerCell = cellCount > MAX_FULL_RESOLUTION_CELL_COUNT ? 0.5 : 1;
   function getStartSample(cellOffset: number): number {
     return Math.floor(cellOffset * samplesPerCell) + PADDING_SAMPLES;
   }
@@ -62,13 +56,14 @@ function rasterizeRuns(runs: readonly CellRun[]): Raster {
   return { data, width, height, samplesPerCell, firstRow, firstColumn };
 }
 
+/** Occupied samples that blur below the threshold are lifted above it, so small islands survive. */
 function blurRaster({ data, width, height, samplesPerCell }: Raster): number[] {
   const blurred = data.slice();
   blur2({ data: blurred, width, height }, BLUR_RADIUS_CELLS * samplesPerCell);
-  return Array.from(
-    data,
-    (value, index) =>
-      value * SHARP_WEIGHT + blurred[index] * (1 - SHARP_WEIGHT),
+  return Array.from(blurred, (value, index) =>
+    data[index] && value < CONTOUR_THRESHOLD
+      ? CONTOUR_THRESHOLD + (CONTOUR_THRESHOLD - value) * ISOLATED_CELL_GAIN
+      : value,
   );
 }
 
@@ -92,7 +87,8 @@ export function traceOutline(runs: readonly CellRun[]): MultiPolygon {
   const contour = contours()
     .size([raster.width, raster.height])
     .contour(blurRaster(raster), CONTOUR_THRESHOLD);
-  const [{ geometry }] = polygonSmooth(contour).features;
+  const iterations = raster.samplesPerCell < 1 ? 1 : 2;
+  const [{ geometry }] = polygonSmooth(contour, { iterations }).features;
   return {
     type: 'MultiPolygon',
     coordinates: (geometry as MultiPolygon).coordinates.map(polygon =>

@@ -5,15 +5,12 @@ import {
   dietSchema,
   habitatSchema,
   iucnStatusSchema,
+  MAX_PROMINENCE,
   speciesTypeSchema,
   type SpeciesIndex,
   type SpeciesSummary,
 } from '../../types/species';
-import {
-  familyProfileSchema,
-  MAX_PROMINENCE,
-  type SpeciesNames,
-} from '../../types/speciesProfile';
+import { familyProfileSchema } from '../../types/speciesProfile';
 import {
   createColumnSchema,
   hasEqualColumnLengths,
@@ -24,37 +21,27 @@ import { getShardIndex } from '../catalog/sharding';
 export const SPECIES_CHUNK_NAMES = {
   firstPage: 'species/first-page',
   index: 'species/index',
-  names: 'species/names',
   taxa: 'species/taxa',
   detailsPrefix: 'species/details',
 } as const;
 
 const FAMILY_SHARD_COUNT = 32;
-const SPECIES_PER_SHARD = 48;
-const UNEQUAL_LENGTHS_MESSAGE = 'columns must have equal lengths';
+
+export function createSpeciesSlug(scientificName: string): string {
+  return scientificName.toLowerCase().replace(' ', '-');
+}
 
 export function getFamilyChunkName(family: string): string {
   return `species/families-${getShardIndex(family, FAMILY_SHARD_COUNT)}`;
 }
 
-/** Assigns species to shards round-robin, which spreads the long full profiles evenly. */
-export function getShardPosition(
-  chunkPrefix: string,
-  speciesIndex: number,
-  speciesCount: number,
-): { chunkName: string; rowIndex: number } {
-  const shardCount = Math.ceil(speciesCount / SPECIES_PER_SHARD);
-  return {
-    chunkName: `${chunkPrefix}-${speciesIndex % shardCount}`,
-    rowIndex: Math.floor(speciesIndex / shardCount),
-  };
-}
-
 const textColumn = createColumnSchema(z.custom<string[]>(isStringArray));
+const nullableTextColumn = createColumnSchema(z.string().nullable().array());
 const sizeColumn = createColumnSchema(z.number().nullable().array());
 
 export const summaryColumnsSchema = z.object({
-  id: textColumn,
+  /** Null where the id equals `createSpeciesSlug(scientificName)`. */
+  id: nullableTextColumn,
   commonName: textColumn,
   scientificName: textColumn,
   type: createColumnSchema(speciesTypeSchema.array()),
@@ -67,16 +54,17 @@ export const summaryColumnsSchema = z.object({
   sizeMaxCm: sizeColumn,
   isDomestic: createColumnSchema(z.boolean().array()),
   hasFullProfile: createColumnSchema(z.boolean().array()),
+  prominence: createColumnSchema(z.int().min(0).max(MAX_PROMINENCE).array()),
   habitat: createColumnSchema(habitatSchema.nullable().array()),
   silhouetteKey: textColumn,
-  pawIllustrationKey: createColumnSchema(z.string().nullable().array()),
+  pawIllustrationKey: nullableTextColumn,
 });
 
 const summariesSchema = summaryColumnsSchema
-  .refine(hasEqualColumnLengths, UNEQUAL_LENGTHS_MESSAGE)
+  .refine(hasEqualColumnLengths, 'columns must have equal lengths')
   .transform((columns): SpeciesSummary[] =>
     columns.id.map((id, index) => ({
-      id,
+      id: id ?? createSpeciesSlug(columns.scientificName[index]),
       commonName: columns.commonName[index],
       scientificName: columns.scientificName[index],
       type: columns.type[index],
@@ -89,6 +77,7 @@ const summariesSchema = summaryColumnsSchema
       sizeMaxCm: columns.sizeMaxCm[index],
       isDomestic: columns.isDomestic[index],
       hasFullProfile: columns.hasFullProfile[index],
+      prominence: columns.prominence[index],
       habitat: columns.habitat[index],
       silhouetteKey: columns.silhouetteKey[index],
       pawIllustrationKey: columns.pawIllustrationKey[index],
@@ -108,23 +97,6 @@ export const indexChunkSchema = summariesSchema.transform(
     return { species, speciesById };
   },
 );
-
-export const namesChunkSchema = z
-  .object({
-    otherNames: createColumnSchema(
-      z.custom<string[][]>(
-        value => Array.isArray(value) && value.every(isStringArray),
-      ),
-    ),
-    prominence: createColumnSchema(z.int().min(0).max(MAX_PROMINENCE).array()),
-  })
-  .refine(hasEqualColumnLengths, UNEQUAL_LENGTHS_MESSAGE)
-  .transform((columns): SpeciesNames[] =>
-    columns.otherNames.map((otherNames, index) => ({
-      otherNames,
-      prominence: columns.prominence[index],
-    })),
-  );
 
 export const taxaChunkSchema = z.object({
   synonyms: z.object({ synonym: textColumn, speciesId: textColumn }),
