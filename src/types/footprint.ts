@@ -16,6 +16,7 @@ export const FOOTPRINT_SHAPES = [
   'fanPaw',
   'broadSole',
   'hand',
+  'lobedPalm',
   'elongated',
   'pointedHoof',
   'bluntHoof',

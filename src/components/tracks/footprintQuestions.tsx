@@ -29,6 +29,7 @@ const SHAPE_EXAMPLES: Record<FootprintShape, [formKey: string, foot: Foot]> = {
   fanPaw: ['marten', 'front'],
   broadSole: ['black-bear', 'hind'],
   hand: ['raccoon', 'front'],
+  lobedPalm: ['squirrel', 'front'],
   elongated: ['rabbit', 'hind'],
   pointedHoof: ['antelope', 'front'],
   bluntHoof: ['cattle', 'front'],

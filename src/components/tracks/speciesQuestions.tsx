@@ -1,6 +1,4 @@
 /** The picture questions of Quick identify about the animal itself. */
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import {
   CONTINENT_LABELS,
   DIET_LABELS,
@@ -8,7 +6,6 @@ import {
 } from '../../domain/labels';
 import { SIZE_CLASS_THRESHOLDS_CM } from '../../domain/tracks/traitScore';
 import { formatMeasurement } from '../../domain/units/formatMeasurement';
-import { RADII } from '../../theme/metrics';
 import { CONTINENTS, type Continent } from '../../types/geography';
 import type { UnitSystem } from '../../types/settings';
 import {
@@ -19,11 +16,9 @@ import {
 } from '../../types/species';
 import type { ClawAnswer, SizeClass } from '../../types/traitQuery';
 import Icon, { type IconName } from '../common/Icon';
-import PlaceholderImage from '../species/PlaceholderImage';
 import type { ChoiceQuestion } from './createChoiceStep';
 import { CLAW_QUESTION, renderExampleFootprint } from './footprintQuestions';
-
-const PICTURE_SIZE = 56;
+import SilhouetteIcon, { SILHOUETTE_ICON_SIZE } from './SilhouetteIcon';
 
 const TYPE_SILHOUETTE_KEYS: Record<SpeciesType, string> = {
   mammal: 'wolf',
@@ -53,18 +48,6 @@ const DIET_EXAMPLES: Record<Diet, { icon: IconName; food: string }> = {
   piscivore: { icon: 'fish', food: 'Fish' },
 };
 
-function renderSilhouette(silhouetteKey: string): ReactElement {
-  return (
-    <View style={styles.silhouette}>
-      <PlaceholderImage
-        species={{ silhouetteKey, habitat: null, pawIllustrationKey: null }}
-        width={PICTURE_SIZE}
-        height={PICTURE_SIZE}
-      />
-    </View>
-  );
-}
-
 export const TYPE_QUESTION: ChoiceQuestion<SpeciesType> = {
   title: 'Type',
   question: 'What type of animal is it?',
@@ -72,7 +55,7 @@ export const TYPE_QUESTION: ChoiceQuestion<SpeciesType> = {
   options: SPECIES_TYPES.map(type => ({
     value: type,
     label: SPECIES_TYPE_LABELS[type],
-    picture: renderSilhouette(TYPE_SILHOUETTE_KEYS[type]),
+    picture: <SilhouetteIcon silhouetteKey={TYPE_SILHOUETTE_KEYS[type]} />,
   })),
 };
 
@@ -93,25 +76,25 @@ export function createSizeClassQuestion(
         value: 'tiny',
         label: 'Tiny',
         detail: `Under ${smallText}`,
-        picture: renderSilhouette('mouse'),
+        picture: <SilhouetteIcon silhouetteKey="mouse" />,
       },
       {
         value: 'small',
         label: 'Small',
         detail: `${smallText} to ${mediumText}`,
-        picture: renderSilhouette('game-icons-rabbit'),
+        picture: <SilhouetteIcon silhouetteKey="game-icons-rabbit" />,
       },
       {
         value: 'medium',
         label: 'Medium',
         detail: `${mediumText} to ${largeText}`,
-        picture: renderSilhouette('fox'),
+        picture: <SilhouetteIcon silhouetteKey="fox" />,
       },
       {
         value: 'large',
         label: 'Large',
         detail: `Over ${largeText}`,
-        picture: renderSilhouette('moose'),
+        picture: <SilhouetteIcon silhouetteKey="moose" />,
       },
     ],
   };
@@ -136,7 +119,9 @@ export const CONTINENT_QUESTION: ChoiceQuestion<Continent> = {
   options: CONTINENTS.map(continent => ({
     value: continent,
     label: CONTINENT_LABELS[continent],
-    picture: renderSilhouette(CONTINENT_SILHOUETTE_KEYS[continent]),
+    picture: (
+      <SilhouetteIcon silhouetteKey={CONTINENT_SILHOUETTE_KEYS[continent]} />
+    ),
   })),
 };
 
@@ -150,11 +135,7 @@ export const CLAW_VISIBILITY_QUESTION: ChoiceQuestion<ClawAnswer> = {
     {
       value: 'unknown',
       label: 'Unknown',
-      picture: <Icon name="help" size={PICTURE_SIZE} color="artwork" />,
+      picture: <Icon name="help" size={SILHOUETTE_ICON_SIZE} color="artwork" />,
     },
   ],
 };
-
-const styles = StyleSheet.create({
-  silhouette: { overflow: 'hidden', borderRadius: RADII.medium },
-});

@@ -5,7 +5,11 @@ import type {
   FootRecord,
 } from '../../types/footprint';
 import type { Gait } from '../../types/observation';
-import { calculateTolerance, compareSize } from './sizeLikelihood';
+import {
+  calculateSizeLikelihood,
+  calculateSizeResidual,
+  type SizeResidual,
+} from './sizeLikelihood';
 import {
   getClawLikelihood,
   getGaitLikelihood,
@@ -14,62 +18,62 @@ import {
   MIN_MATCH_LIKELIHOOD,
 } from './traitLikelihood';
 
-export interface TraitComparison {
-  trait: FootprintTrait;
+export interface FootFit {
+  foot: FootRecord;
+  /** The product of the likelihoods of all answered traits. */
   likelihood: number;
-  isMatch: boolean;
-}
-
-function createComparison(
-  trait: FootprintTrait,
-  likelihood: number,
-): TraitComparison {
-  return { trait, likelihood, isMatch: likelihood >= MIN_MATCH_LIKELIHOOD };
-}
-
-function compareDimension(
-  foot: FootRecord,
-  trait: 'length' | 'width',
-  measuredMm: number,
-  query: FootprintQuery,
-): TraitComparison {
-  const tolerance = calculateTolerance(measuredMm, query);
-  const size = compareSize(foot[trait], measuredMm, tolerance);
-  return {
-    trait,
-    likelihood: size.likelihood,
-    isMatch: size.isWithinTolerance,
-  };
+  matchedTraits: FootprintTrait[];
+  mismatchedTraits: FootprintTrait[];
 }
 
 export function compareFoot(
   foot: FootRecord,
   usualGait: Gait,
   query: FootprintQuery,
-): TraitComparison[] {
+): FootFit {
   const { shape, toeCount, hasClaws, lengthMm, widthMm, gait } = query;
-  const comparisons: TraitComparison[] = [];
+  const fit: FootFit = {
+    foot,
+    likelihood: 1,
+    matchedTraits: [],
+    mismatchedTraits: [],
+  };
+  const residuals: SizeResidual[] = [];
+
+  function classifyTrait(trait: FootprintTrait, isMatch: boolean): void {
+    const traits = isMatch ? fit.matchedTraits : fit.mismatchedTraits;
+    traits.push(trait);
+  }
+
+  function applyLikelihood(trait: FootprintTrait, likelihood: number): void {
+    fit.likelihood *= likelihood;
+    classifyTrait(trait, likelihood >= MIN_MATCH_LIKELIHOOD);
+  }
+
+  function addResidual(trait: 'length' | 'width', measuredMm: number): void {
+    const residual = calculateSizeResidual(foot[trait], measuredMm, query);
+    residuals.push(residual);
+    classifyTrait(trait, residual.isWithinTolerance);
+  }
+
   if (shape !== undefined) {
-    const likelihood = getShapeLikelihood(foot.shape, shape);
-    comparisons.push(createComparison('shape', likelihood));
+    applyLikelihood('shape', getShapeLikelihood(foot.shape, shape));
   }
   if (toeCount !== undefined) {
-    const likelihood = getToeCountLikelihood(foot.toeCount, toeCount);
-    comparisons.push(createComparison('toeCount', likelihood));
+    applyLikelihood('toeCount', getToeCountLikelihood(foot.toeCount, toeCount));
   }
   if (hasClaws !== undefined) {
-    const likelihood = getClawLikelihood(foot.claws, hasClaws);
-    comparisons.push(createComparison('claws', likelihood));
+    applyLikelihood('claws', getClawLikelihood(foot.claws, hasClaws));
   }
   if (lengthMm !== undefined) {
-    comparisons.push(compareDimension(foot, 'length', lengthMm, query));
+    addResidual('length', lengthMm);
   }
   if (widthMm !== undefined) {
-    comparisons.push(compareDimension(foot, 'width', widthMm, query));
+    addResidual('width', widthMm);
   }
   if (gait !== undefined) {
-    const likelihood = getGaitLikelihood(usualGait, gait);
-    comparisons.push(createComparison('gait', likelihood));
+    applyLikelihood('gait', getGaitLikelihood(usualGait, gait));
   }
-  return comparisons;
+  fit.likelihood *= calculateSizeLikelihood(residuals);
+  return fit;
 }

@@ -17,6 +17,7 @@ export const SHAPE_LABELS: Record<FootprintShape, string> = {
   fanPaw: 'Fan of toes',
   broadSole: 'Broad sole',
   hand: 'Like a hand',
+  lobedPalm: 'Bumpy palm',
   elongated: 'Long foot',
   pointedHoof: 'Pointed split hoof',
   bluntHoof: 'Blunt split hoof',

@@ -4,23 +4,16 @@ import type {
   FootprintCandidate,
   FootprintMatch,
   FootprintQuery,
-  FootRecord,
 } from '../../types/footprint';
 import type { PresenceLevel, SpeciesPresence } from '../../types/species';
-import { compareFoot, type TraitComparison } from './compareFoot';
+import { compareFoot, type FootFit } from './compareFoot';
 
 export interface FootprintRankingOptions {
   maxResults: number;
   /** Demotes species that do not live at the selected location. */
   presence?: SpeciesPresence | null;
-  /** Species id to confidence. Ranks only these species, in place of abundance. */
+  /** Species id to confidence. Restricts the ranking to these and replaces abundance. */
   priorConfidences?: ReadonlyMap<string, number>;
-}
-
-interface FootFit {
-  foot: FootRecord;
-  comparisons: TraitComparison[];
-  likelihood: number;
 }
 
 interface WeightedCandidate {
@@ -33,8 +26,8 @@ interface WeightedCandidate {
 
 const ABUNDANCE_WEIGHTS: Record<Abundance, number> = {
   common: 1,
-  uncommon: 0.7,
-  rare: 0.45,
+  uncommon: 0.85,
+  rare: 0.7,
 };
 
 const PRESENCE_WEIGHTS: Record<PresenceLevel, number> = {
@@ -60,14 +53,7 @@ function findBestFoot(
   query: FootprintQuery,
 ): FootFit {
   return record.feet
-    .map(foot => {
-      const comparisons = compareFoot(foot, record.gait, query);
-      const likelihood = comparisons.reduce(
-        (product, comparison) => product * comparison.likelihood,
-        1,
-      );
-      return { foot, comparisons, likelihood };
-    })
+    .map(foot => compareFoot(foot, record.gait, query))
     .reduce((best, fit) => (fit.likelihood > best.likelihood ? fit : best));
 }
 
@@ -93,12 +79,9 @@ function createMatch(
     ...candidate,
     foot: fit.foot,
     score: totalWeight > 0 ? weight / totalWeight : 0,
-    matchedTraits: [],
-    mismatchedTraits: [],
+    matchedTraits: [...fit.matchedTraits],
+    mismatchedTraits: [...fit.mismatchedTraits],
   };
-  for (const { trait, isMatch } of fit.comparisons) {
-    (isMatch ? match.matchedTraits : match.mismatchedTraits).push(trait);
-  }
   if (presenceLevel === 'inRange') {
     match.matchedTraits.push('range');
   } else if (presenceLevel === 'outOfRange') {

@@ -5,17 +5,17 @@ import type { Gait } from '../../types/observation';
 /** A trait with at least this likelihood is reported as a match. */
 export const MIN_MATCH_LIKELIHOOD = 0.7;
 
-const SHAPE_LIKELIHOODS = { similar: 0.3, different: 0.04 };
-const TOE_LIKELIHOODS = { oneMissed: 0.35, oneExtra: 0.15, different: 0.06 };
+const SHAPE_LIKELIHOODS = { similar: 0.15, different: 0.05 };
+const TOE_LIKELIHOODS = { oneMissed: 0.35, oneExtra: 0.15, different: 0.08 };
 const GAIT_LIKELIHOODS = { similar: 0.6, different: 0.25 };
 
 const CLAW_LIKELIHOODS: Record<
   ClawFrequency,
   { visible: number; absent: number }
 > = {
-  usually: { visible: 1, absent: 0.25 },
+  usually: { visible: 1, absent: 0.3 },
   sometimes: { visible: 0.8, absent: 0.8 },
-  rarely: { visible: 0.25, absent: 1 },
+  rarely: { visible: 0.3, absent: 1 },
   never: { visible: 0.1, absent: 1 },
 };
 
@@ -25,7 +25,8 @@ const SIMILAR_SHAPES: Record<FootprintShape, readonly FootprintShape[]> = {
   roundPaw: ['ovalPaw', 'fanPaw'],
   fanPaw: ['ovalPaw', 'roundPaw', 'broadSole', 'hand', 'webbed'],
   broadSole: ['fanPaw', 'hand'],
-  hand: ['fanPaw', 'broadSole', 'splayed'],
+  hand: ['lobedPalm', 'fanPaw', 'broadSole', 'splayed'],
+  lobedPalm: ['hand', 'fanPaw', 'splayed'],
   elongated: ['ovalPaw', 'birdToes'],
   pointedHoof: ['bluntHoof'],
   bluntHoof: ['pointedHoof', 'singleHoof'],
