@@ -59,22 +59,26 @@ export function useJournalForm(
   });
   const { subscribe } = form;
 
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback: formState => {
-          // The form mutates its values, so the store needs the copy that parsing makes.
-          const values = journalFormValuesSchema.parse(formState.values);
-          store.dispatch(
-            areFormValuesEqual(values, savedValues)
-              ? discardDraft(entryId)
-              : updateDraft({ entryId, values }),
-          );
-        },
-      }),
-    [entryId, savedValues, store, subscribe],
-  );
+  useEffect(() => {
+    let previousValues = defaultValues;
+    return subscribe({
+      formState: { values: true },
+      callback: formState => {
+        // The form mutates its values, so the store needs the copy that parsing makes.
+        const values = journalFormValuesSchema.parse(formState.values);
+        // A blur also notifies, and must not recreate a draft that a save has removed.
+        if (areFormValuesEqual(values, previousValues)) {
+          return;
+        }
+        previousValues = values;
+        store.dispatch(
+          areFormValuesEqual(values, savedValues)
+            ? discardDraft(entryId)
+            : updateDraft({ entryId, values }),
+        );
+      },
+    });
+  }, [defaultValues, entryId, savedValues, store, subscribe]);
 
   return form;
 }

@@ -19,11 +19,7 @@ export default function BackupReminder(): ReactElement {
       <BackupStatusPanel task={task} />
       {entryCount > 0 && !task.isRunning && (
         <View style={styles.row}>
-          <Icon
-            name="content-save-alert-outline"
-            size={18}
-            color="secondaryText"
-          />
+          <Icon name="shield-alert-outline" size={18} color="secondaryText" />
           <AppText
             variant="detail"
             color="secondaryText"

@@ -13,7 +13,11 @@ import type { SharingAdapter } from '../../types/device';
 import type { Favorite } from '../../types/favorite';
 import type { JournalEntry } from '../../types/journal';
 import { favoritesCollection, selectIsFavorite } from '../favoritesSlice';
-import { assertLoaded, flushStorage } from '../storageStatusSlice';
+import {
+  assertLoaded,
+  flushStorage,
+  listQuarantinedIds,
+} from '../storageStatusSlice';
 import type { AppThunk } from '../types';
 import { backupMarkersCollection } from './journalCollections';
 import { selectJournalEntries } from './journalSelectors';
@@ -40,7 +44,12 @@ export function backUpJournal(
       const content = {
         entries: selectJournalEntries(state),
         favorites: Object.values(state.favorites.records),
-        quarantinedRecords: state.journal.quarantinedRecords,
+        quarantinedRecords: Object.fromEntries(
+          listQuarantinedIds(state, 'journal').map(id => [
+            id,
+            state.journal.quarantinedRecords[id],
+          ]),
+        ),
       };
       try {
         return {

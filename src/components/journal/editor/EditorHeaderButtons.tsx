@@ -2,6 +2,7 @@
 import { useLayoutEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { SPACING } from '../../../theme/metrics';
 import AppText from '../../common/AppText';
 import Touchable from '../../common/Touchable';
@@ -45,13 +46,15 @@ export default function EditorHeaderButtons({
   onSave,
 }: EditorHeaderButtonsProps): null {
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   useLayoutEffect(() => {
     navigation.setOptions({
-      title,
+      // At large text sizes the two buttons need the whole width.
+      title: isLargeText ? '' : title,
       headerLeft: () => renderButton('Cancel', isBusy, navigation.goBack),
       headerRight: () => renderButton('Save', isBusy, onSave),
     });
-  }, [navigation, title, isBusy, onSave]);
+  }, [navigation, title, isLargeText, isBusy, onSave]);
   return null;
 }
 

@@ -1,7 +1,7 @@
 /** A length input in the form's unit system. It also accepts a typed unit or a fraction. */
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import type { LengthFieldName } from '../../../domain/journal/journalForm';
 import type { JournalFormValues } from '../../../types/journal';
 import TextField from '../../common/TextField';
@@ -9,11 +9,13 @@ import TextField from '../../common/TextField';
 interface LengthFieldProps {
   name: LengthFieldName;
   label: string;
+  style?: StyleProp<ViewStyle>;
 }
 
 export default function LengthField({
   name,
   label,
+  style,
 }: LengthFieldProps): ReactElement {
   const { field, fieldState } = useController<
     JournalFormValues,
@@ -35,11 +37,7 @@ export default function LengthField({
       onChangeText={field.onChange}
       onBlur={field.onBlur}
       errorMessage={fieldState.error?.message}
-      style={styles.field}
+      style={style}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  field: { flexGrow: 1, flexShrink: 1 },
-});

@@ -15,12 +15,21 @@ import StrideDiagram from './StrideDiagram';
 
 export default function TrackFields(): ReactElement {
   const isLargeText = useIsLargeText();
+  const sizeFieldStyle = !isLargeText && styles.column;
   return (
     <>
       <Section title="Print (optional)">
         <View style={[styles.sizeFields, !isLargeText && styles.row]}>
-          <LengthField name="printLength" label="Print length" />
-          <LengthField name="printWidth" label="Print width" />
+          <LengthField
+            name="printLength"
+            label="Print length"
+            style={sizeFieldStyle}
+          />
+          <LengthField
+            name="printWidth"
+            label="Print width"
+            style={sizeFieldStyle}
+          />
         </View>
         <OptionField name="foot" label="Foot" optionLabels={FOOT_LABELS} />
         <OptionField
@@ -45,4 +54,5 @@ export default function TrackFields(): ReactElement {
 const styles = StyleSheet.create({
   sizeFields: { gap: SPACING.cardGap },
   row: { flexDirection: 'row' },
+  column: { flex: 1 },
 });
