@@ -1,4 +1,5 @@
 /** Draws a foot on a PDF page from the same layers and layout that the screens use. */
+import type PDFDocument from 'pdfkit';
 import { getFootprintLayers } from '../../src/domain/drawing/footprintLayers';
 import {
   calculateFootprintLayout,
@@ -19,7 +20,7 @@ interface PdfFootprintOptions extends FootprintDimensions {
 }
 
 export function drawFootprintOnPdf(
-  document: PDFKit.PDFDocument,
+  document: InstanceType<typeof PDFDocument>,
   drawing: FootDrawing,
   {
     x,

@@ -1,6 +1,7 @@
 /** Generates the SVG layers of a landscape, varied by a seed. */
 import type { Landscape, LandscapeLayer } from '../../../types/drawing';
-import { SCENES, SKY_ELEMENTS, type SceneElement } from './scenes';
+import { SKY_ELEMENTS, type SceneElement } from './sceneElements';
+import { SCENES } from './scenes';
 import { createRandomSampler, type RandomSampler } from './seededRandom';
 import { buildSpritesPath, samplePlacements } from './sprites';
 import { TERRAIN_BUILDERS } from './terrain';
