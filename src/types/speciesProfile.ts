@@ -37,6 +37,8 @@ export const SIZE_MEASURES = [
   'shell',
   'wingspan',
   'snoutVent',
+  'height',
+  'body',
 ] as const;
 export type SizeMeasure = (typeof SIZE_MEASURES)[number];
 

@@ -18,6 +18,9 @@ export type DescriptionFacts = Pick<
   | 'traits'
 >;
 
+/** Names such as "Goeldi's Monkey" take no article. */
+const POSSESSIVE_PATTERN = /('s|s') /;
+
 const TYPE_PHRASES: Record<SpeciesType, string> = {
   mammal: 'a mammal',
   bird: 'a bird',
@@ -29,10 +32,10 @@ const TYPE_PHRASES: Record<SpeciesType, string> = {
 };
 
 const HABITAT_PHRASES: Record<Habitat, string> = {
-  forest: 'lives mainly in forest or woodland',
-  grassland: 'lives mainly in grassland or savanna',
-  desert: 'lives mainly in desert',
-  mountain: 'lives mainly in mountains',
+  forest: 'is found in forest or woodland',
+  grassland: 'is found in grassland or savanna',
+  desert: 'is found in desert',
+  mountain: 'is found in mountains',
   wetland: 'lives in or near water',
   marine: 'lives at sea or on the coast',
   polar: 'lives in polar regions',
@@ -53,7 +56,7 @@ const TRAIT_PHRASES: Partial<Record<SpeciesTrait, string>> = {
   burrowing: 'burrows',
   rockDwelling: 'keeps to rocks',
   diurnal: 'is active mostly by day',
-  nocturnal: 'is active mostly from dusk to dawn',
+  nocturnal: 'is mostly nocturnal',
   migratory: 'migrates with the seasons',
   partlyMigratory: 'migrates or wanders in part of its range',
   venomous: 'is venomous',
@@ -79,7 +82,8 @@ function describeTaxonomy(facts: DescriptionFacts): string {
   const familyPhrase = facts.familyCommonName
     ? `${facts.familyCommonName} (${facts.family})`
     : `family ${facts.family}`;
-  return `The ${facts.commonName} is ${typePhrase} of the ${familyPhrase}.`;
+  const article = POSSESSIVE_PATTERN.test(facts.commonName) ? '' : 'The ';
+  return `${article}${facts.commonName} is ${typePhrase} of the ${familyPhrase}.`;
 }
 
 function describeDistribution(facts: DescriptionFacts): string | null {

@@ -43,6 +43,8 @@ const SIZE_MEASURE_LABELS: Record<SizeMeasure, string> = {
   shell: 'Shell size',
   wingspan: 'Wingspan',
   snoutVent: 'Snout to vent',
+  height: 'Standing height',
+  body: 'Body size',
 };
 
 export function getSizeFigure(species: SizeFields): Figure {
