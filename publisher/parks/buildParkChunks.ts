@@ -1,4 +1,5 @@
 /** Builds the park chunks: index, search, details, and each species' parks. */
+import { rollups } from 'd3-array';
 import { encodeTable } from '../../src/domain/catalog/columnarTable';
 import {
   PARK_CHUNK_NAMES,
@@ -19,7 +20,16 @@ const FEATURED_SEARCH_PROMINENCE = 2;
 export function buildParkChunks(source: ContentSource): ChunkMap {
   const parks = source.loadOnce(loadParks);
   const { species } = source.loadOnce(loadSpecies);
+  const signatureCounts = rollups(
+    parks.flatMap(park => park.speciesIds),
+    ids => ids.length,
+    id => id,
+  ).map(([speciesId, parkCount]) => ({ speciesId, parkCount }));
   return {
+    [PARK_CHUNK_NAMES.signatureCounts]: encodeTable(signatureCounts, [
+      'speciesId',
+      'parkCount',
+    ]),
     [PARK_CHUNK_NAMES.index]: encodeTable(
       parks,
       parkColumnsSchema.keyof().options,

@@ -2,7 +2,9 @@
 import { z } from 'zod';
 import { LANDSCAPES } from '../../src/types/drawing';
 import { CONTINENTS, coordinatesSchema } from '../../src/types/geography';
+import { videoUrlSchema } from '../../src/types/media';
 import {
+  COAST_POSITIONS,
   phoneNumberSchema,
   SURVEY_SOURCE_IDS,
   webUrlSchema,
@@ -39,6 +41,7 @@ export const parkRowSchema = z.object({
   ),
   unescoId: createNullableCell(numberCell.pipe(z.int().positive())),
   isPermitRequired: booleanCell,
+  coastPosition: createEnumCell(COAST_POSITIONS),
   website: createNullableCell(webUrlSchema),
   phone: createNullableCell(phoneNumberSchema),
   email: createNullableCell(z.email()),
@@ -63,18 +66,15 @@ export const surveyRowSchema = z.object({
   source: createEnumCell(SURVEY_SOURCE_IDS),
   isIntroduced: booleanCell,
 });
-export type SurveyRow = CsvRow<z.output<typeof surveyRowSchema>>;
 
 export const parkVideoRowSchema = z.object({
   parkId: textCell,
-  videoUrl: webUrlSchema,
+  videoUrl: videoUrlSchema,
   title: textCell,
   channel: nullableTextCell,
 });
-export type ParkVideoRow = CsvRow<z.output<typeof parkVideoRowSchema>>;
 
 export const countryNamesRowSchema = z.object({
   country: textCell,
   otherNames: textListCell,
 });
-export type CountryNamesRow = CsvRow<z.output<typeof countryNamesRowSchema>>;

@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import type { Landscape } from './drawing';
 import type { Continent, Coordinates } from './geography';
+import { videoSchema } from './media';
 import type { SpeciesSummary } from './species';
 
 export const SURVEY_SOURCE_IDS = [
@@ -12,6 +13,10 @@ export const SURVEY_SOURCE_IDS = [
   'mapppd',
 ] as const;
 export type SurveySourceId = (typeof SURVEY_SOURCE_IDS)[number];
+
+/** `offshore` is an island or marine park. */
+export const COAST_POSITIONS = ['inland', 'coastal', 'offshore'] as const;
+export type CoastPosition = (typeof COAST_POSITIONS)[number];
 
 export interface ParkSummary extends Coordinates {
   id: string;
@@ -45,6 +50,7 @@ export const parkDetailsSchema = z.object({
   establishedYear: z.int().nullable(),
   isWorldHeritageSite: z.boolean(),
   isPermitRequired: z.boolean(),
+  coastPosition: z.enum(COAST_POSITIONS),
   website: webUrlSchema.nullable(),
   phone: phoneNumberSchema.nullable(),
   email: z.email().nullable(),
@@ -53,13 +59,7 @@ export const parkDetailsSchema = z.object({
   speciesIds: z.array(z.string()),
   recordedSpeciesIds: z.array(z.string()),
   surveySourceIds: z.array(z.enum(SURVEY_SOURCE_IDS)),
-  videos: z.array(
-    z.object({
-      videoUrl: webUrlSchema,
-      title: z.string(),
-      channel: z.string().nullable(),
-    }),
-  ),
+  videos: z.array(videoSchema),
 });
 export type ParkDetails = z.infer<typeof parkDetailsSchema>;
 
@@ -68,8 +68,10 @@ export type Park = ParkSummary & ParkDetails;
 export const EVIDENCE_KINDS = ['signature', 'recorded', 'likely'] as const;
 export type EvidenceKind = (typeof EVIDENCE_KINDS)[number];
 
-/** A park's species. Each appears once, under the first evidence kind that applies. */
-export type SpeciesByEvidence = Record<EvidenceKind, readonly SpeciesSummary[]>;
+export interface ParkSpecies {
+  species: SpeciesSummary;
+  evidenceKind: EvidenceKind;
+}
 
 /** A park where a species occurs. */
 export interface ParkOccurrence {

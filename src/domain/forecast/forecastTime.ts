@@ -1,7 +1,7 @@
 /** A forecast's age, and its calendar days in the park's own time zone. */
 import type { ForecastCache } from '../../types/forecast';
 
-const FORECAST_VALIDITY_MS = 6 * 60 * 60 * 1000;
+export const FORECAST_VALIDITY_MS = 6 * 60 * 60 * 1000;
 const WEEKDAY_NAMES = [
   'Sunday',
   'Monday',

@@ -12,6 +12,7 @@ import {
 export const PARK_CHUNK_NAMES = {
   index: 'parks/index',
   search: 'parks/search',
+  signatureCounts: 'parks/signature-counts',
   detailsPrefix: 'parks/details',
   bySpeciesPrefix: 'parks/by-species',
 } as const;
@@ -60,11 +61,23 @@ export const parkIndexChunkSchema = parkColumnsSchema
     return { parks, parksById };
   });
 
+/** For each species id, the number of parks that have it as a signature species. */
+export const signatureCountsChunkSchema = z
+  .object({
+    speciesId: textColumn,
+    parkCount: createColumnSchema(z.int().positive().array()),
+  })
+  .transform(
+    ({ speciesId, parkCount }) =>
+      new Map(speciesId.map((id, index) => [id, parkCount[index]])),
+  );
+
 const parkIndexesSchema = z.array(z.int().nonnegative());
 
-/** One species' parks, as indexes into `ParkIndex.parks`. No park is in both lists. */
+/** One species' parks, as indexes into `ParkIndex.parks`. Each park is in one list only. */
 export const speciesParksRowSchema = z.object({
   signature: parkIndexesSchema,
   recorded: parkIndexesSchema,
+  likely: parkIndexesSchema,
 });
 export type SpeciesParksRow = z.infer<typeof speciesParksRowSchema>;

@@ -1,0 +1,56 @@
+/** User-facing wording for parks, their species evidence and its sources. */
+import type {
+  EvidenceKind,
+  ParkSummary,
+  SurveySourceId,
+} from '../../types/park';
+import type { UnitSystem } from '../../types/settings';
+import { CONTINENT_LABELS } from '../labels';
+import { formatMeasurement } from '../units/formatMeasurement';
+import type { NearbyPark } from './nearbyParks';
+
+export const EVIDENCE_LABELS: Record<EvidenceKind, string> = {
+  signature: 'Known for',
+  recorded: 'Recorded here',
+  likely: 'Likely here',
+};
+
+const SURVEY_SOURCE_LABELS: Record<SurveySourceId, string> = {
+  npspecies: 'US National Park Service (NPSpecies)',
+  neocarn: 'Neotropical Carnivores (Nagy-Reis and others, 2020)',
+  team: 'TEAM Network camera traps',
+  ecl: 'Ecological Cascades Lab camera traps',
+  mapppd: 'Antarctic Penguin Biogeography Project',
+};
+
+export function formatParkRegion({ country, continent }: ParkSummary): string {
+  const continentLabel = CONTINENT_LABELS[continent];
+  return country === continentLabel
+    ? country
+    : `${country} · ${continentLabel}`;
+}
+
+export function formatParkDistance(
+  { park, distanceKm }: NearbyPark,
+  unitSystem: UnitSystem,
+): string {
+  return `${formatMeasurement(distanceKm, 'distanceKm', unitSystem)} · ${
+    park.country
+  }`;
+}
+
+export function describeEvidence(
+  evidenceKind: EvidenceKind,
+  surveySourceIds: readonly SurveySourceId[],
+): string | null {
+  switch (evidenceKind) {
+    case 'signature':
+      return null;
+    case 'recorded':
+      return `From surveys: ${surveySourceIds
+        .map(id => SURVEY_SOURCE_LABELS[id])
+        .join('; ')}.`;
+    case 'likely':
+      return 'From range maps of the wider area. Not all of them live inside the park.';
+  }
+}
