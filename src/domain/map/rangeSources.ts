@@ -1,0 +1,9 @@
+/** The credit line of a range map. */
+import type { SourceId } from '../../types/speciesProfile';
+import { SOURCE_LABELS } from '../species/sources';
+
+export function formatRangeSources(sources: readonly SourceId[]): string {
+  return `Range: ${sources
+    .map(sourceId => SOURCE_LABELS[sourceId])
+    .join('; ')}.`;
+}
