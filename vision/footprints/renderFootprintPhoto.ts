@@ -5,7 +5,7 @@ import { scatterPebbles } from './rendering/clutter';
 import { loadFootShapes } from './rendering/footShapes';
 import { pressParts, type ImpressionStyle } from './rendering/impression';
 import { poseFoot } from './rendering/poseFoot';
-import { createRandom } from './rendering/random';
+import { createRandom } from '../statistics/random';
 import { frameArrangement, type Framing } from './rendering/renderScene';
 import { shadeSurface, type Lighting } from './rendering/shadeSurface';
 import { createProceduralSurface, type Material } from './rendering/substrate';

@@ -1,13 +1,12 @@
 /** Arranges posed feet as they appear in photos: alone, overlapping, paired or in a bounding group. */
+import type { FootprintLabel } from '../modelMetadata';
 import type { FootShapes } from './footShapes';
 import { transformParts, type PartShape, type PosedPart } from './partShape';
 import { poseFoot } from './poseFoot';
-import type { Random } from './random';
+import type { Random } from '../../statistics/random';
 import { createTransform } from './transform';
 
-export const GROUP_PATTERNS = ['none', 'paired', 'staggered'] as const;
-/** How the front feet land when the animal is usually photographed as a group of four prints. */
-export type GroupPattern = (typeof GROUP_PATTERNS)[number];
+type GroupPattern = FootprintLabel['groupPattern'];
 
 export interface Arrangement {
   /** The print or group that a photographer would frame. */

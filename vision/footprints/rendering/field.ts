@@ -1,5 +1,5 @@
 /** Square scalar fields: noise, blur and interpolation. */
-import { createRandom, type Random } from './random';
+import { createRandom, type Random } from '../../statistics/random';
 
 /** Row-major values of a square grid. */
 export type Field = Float32Array;

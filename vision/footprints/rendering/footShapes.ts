@@ -41,17 +41,23 @@ export function listFormKeys(contentDirectory: string): string[] {
 }
 
 /** The catalog build validates the file. A biped's file has no `front`. */
+export function readFormFile(
+  contentDirectory: string,
+  formKey: string,
+): { front?: FootprintPart[]; hind: FootprintPart[] } {
+  return JSON.parse(
+    readFileSync(
+      path.join(contentDirectory, FORM_DIRECTORY, `${formKey}.json`),
+      'utf8',
+    ),
+  );
+}
+
 export function loadFootShapes(
   contentDirectory: string,
   formKey: string,
 ): FootShapes {
-  const { front, hind }: { front?: FootprintPart[]; hind: FootprintPart[] } =
-    JSON.parse(
-      readFileSync(
-        path.join(contentDirectory, FORM_DIRECTORY, `${formKey}.json`),
-        'utf8',
-      ),
-    );
+  const { front, hind } = readFormFile(contentDirectory, formKey);
   return {
     front: createPartShapes(front ?? hind),
     hind: createPartShapes(hind),

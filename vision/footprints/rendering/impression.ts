@@ -6,7 +6,7 @@ import {
   type RenderContext,
 } from './field';
 import type { PosedPart } from './partShape';
-import type { Random } from './random';
+import type { Random } from '../../statistics/random';
 import { stampParts, type Stamp } from './stampParts';
 import type { Material, Surface } from './substrate';
 

@@ -6,7 +6,7 @@ import {
   type PartShape,
   type PosedPart,
 } from './partShape';
-import type { Random } from './random';
+import type { Random } from '../../statistics/random';
 import { createTransform } from './transform';
 
 function createShape(outline: string): PartShape {

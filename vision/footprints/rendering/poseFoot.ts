@@ -4,7 +4,7 @@ import type {
   FootprintPartKind,
 } from '../../../src/types/drawing';
 import { transformParts, type PartShape, type PosedPart } from './partShape';
-import type { Random } from './random';
+import type { Random } from '../../statistics/random';
 import {
   composeTransforms,
   createTransform,

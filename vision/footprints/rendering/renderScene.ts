@@ -10,7 +10,7 @@ import {
   transformParts,
   type PosedPart,
 } from './partShape';
-import type { Random } from './random';
+import type { Random } from '../../statistics/random';
 import { sampleLighting, shadeSurface } from './shadeSurface';
 import {
   createPhotoSurface,

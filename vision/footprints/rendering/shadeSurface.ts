@@ -6,7 +6,7 @@ import {
   type Field,
   type RenderContext,
 } from './field';
-import type { Random } from './random';
+import type { Random } from '../../statistics/random';
 import type { Material, Surface } from './substrate';
 
 export interface Lighting {

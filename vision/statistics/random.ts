@@ -1,4 +1,4 @@
-/** Seeded sampling for the renderer and the dataset builder. */
+/** Seeded random sampling. */
 import { uniformFloat32 } from 'pure-rand/distribution/uniformFloat32';
 import { mersenne } from 'pure-rand/generator/mersenne';
 
