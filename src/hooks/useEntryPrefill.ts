@@ -1,9 +1,10 @@
-/** Applies the species and observation from the editor's route params, and again when they change. */
+/** Applies the species and observation from the editor's route params, once for each observation. */
 import { useEffect, useEffectEvent } from 'react';
 import { UNIDENTIFIED_SPECIES } from '../domain/journal/entrySpecies';
 import { applyObservation } from '../domain/journal/journalForm';
 import type { EntrySpecies } from '../types/journal';
 import type { Observation } from '../types/observation';
+import { useAppNavigation } from './useAppNavigation';
 import type { EntryPhotos } from './useEntryPhotos';
 import type { JournalForm } from './useJournalForm';
 
@@ -13,6 +14,7 @@ export function useEntryPrefill(
   species: EntrySpecies | null,
   observation: Observation | undefined,
 ): void {
+  const navigation = useAppNavigation();
   const applyPrefill = useEffectEvent((newObservation: Observation) => {
     const { photo, journalEntryId, source } = newObservation;
     const values = applyObservation(form.getValues(), newObservation);
@@ -28,6 +30,8 @@ export function useEntryPrefill(
     if (photo && photo.origin !== 'journal') {
       photos.addPhotos([photo]);
     }
+    // A remounted form loads the draft, and must not apply the observation over it.
+    navigation.setParams({ speciesId: undefined, observation: undefined });
   });
 
   useEffect(() => {

@@ -1,5 +1,6 @@
 /** How many entries and photos the journal holds, and their approximate size. */
 import { useQuery } from '@tanstack/react-query';
+import { sum } from 'd3-array';
 import { useDevice } from '../context/DependencyContext';
 import { readPhotoSizes } from '../services/journalPhotoService';
 import { useJournalEntries } from './useJournalEntries';
@@ -11,21 +12,17 @@ interface JournalUsage {
   sizeBytes: number | undefined;
 }
 
-function sumNumbers(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
-}
-
 export function useJournalUsage(): JournalUsage {
   const { fileSystem } = useDevice();
   const entries = useJournalEntries();
   const entryCount = entries.length;
-  const photoCount = sumNumbers(entries.map(entry => entry.photoUris.length));
+  const photoCount = sum(entries, entry => entry.photoUris.length);
   const sizeQuery = useQuery({
     queryKey: ['journalSizeBytes', entryCount, photoCount],
     queryFn: async () => {
       const photoSizes = await readPhotoSizes(fileSystem);
       const recordSizes = entries.map(entry => JSON.stringify(entry).length);
-      return sumNumbers([...photoSizes.values(), ...recordSizes]);
+      return sum([...photoSizes.values(), ...recordSizes]);
     },
   });
   return { entryCount, photoCount, sizeBytes: sizeQuery.data };

@@ -1,6 +1,7 @@
 /** States what stays on the device, what is sent, and to whom. */
 import type { ReactElement } from 'react';
 import AppText from '../components/common/AppText';
+import LinkCard from '../components/common/LinkCard';
 import Notice from '../components/common/Notice';
 import ScrollScreen from '../components/common/ScrollScreen';
 import Section from '../components/common/Section';
@@ -11,12 +12,15 @@ import {
   RECIPIENT_STATEMENTS,
   type Statement,
 } from '../domain/about/privacyStatements';
+import type { ScreenProps } from '../navigation/types';
 
 function renderStatement({ title, text }: Statement): ReactElement {
   return <TextRow key={title} title={title} detail={text} />;
 }
 
-export default function PrivacyScreen(): ReactElement {
+export default function PrivacyScreen({
+  navigation,
+}: ScreenProps<'Privacy'>): ReactElement {
   return (
     <ScrollScreen>
       <Notice
@@ -26,6 +30,11 @@ export default function PrivacyScreen(): ReactElement {
       />
       <Section title="What stays on this phone">
         <RowGroup>{LOCAL_DATA_STATEMENTS.map(renderStatement)}</RowGroup>
+        <LinkCard
+          icon="content-save-outline"
+          title="Make your own backup"
+          onPress={() => navigation.navigate('Backup')}
+        />
       </Section>
       <Section title="What leaves it, and to whom">
         <RowGroup>{RECIPIENT_STATEMENTS.map(renderStatement)}</RowGroup>

@@ -45,6 +45,6 @@ export const journalRoutes: RouteTable<JournalParamList> = {
   Privacy: { getComponent: () => PrivacyScreen, options: { title: 'Privacy' } },
   Credits: {
     getComponent: () => CreditsScreen,
-    options: { title: 'Credits and licences' },
+    options: { title: 'Credits' },
   },
 };

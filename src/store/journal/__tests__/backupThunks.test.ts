@@ -1,124 +1,24 @@
-import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
+import { strFromU8, unzipSync, zipSync } from 'fflate';
+import { createTestDraft } from '../../../../test/factories/journalEntry';
 import {
-  createTestDraft,
-  createTestEntryWithPhotos,
-} from '../../../../test/factories/journalEntry';
-import { FakeFileSystem } from '../../../../test/fakes/FakeFileSystem';
-import {
-  createBackupArchive,
   createFakeStorage,
-  launchStore,
   NO_PROGRESS,
   readPhotoTexts,
   readStoredState,
-  type FakeStorage,
 } from '../../../../test/support/testStore';
 import { getPhotoPath } from '../../../services/journalPhotoService';
-import { BACKUP_LIMITS } from '../../../types/backup';
 import { selectFavoriteParkIds } from '../../favoritesSlice';
-import { backUpJournal, restoreBackup } from '../backupThunks';
+import { backUpJournal } from '../backupThunks';
 import { saveEntry } from '../entryThunks';
 import {
   selectJournalEntries,
   selectNotBackedUpCount,
 } from '../journalSelectors';
-
-const ARCHIVE_PATH = '/container/Caches/picked.zip';
-const PHOTO_WITH_ZIP_SIGNATURES =
-  'jpeg PK\x03\x04 PK\x07\x08 PK\x01\x02 PK\x05\x06 end';
-
-async function launchDevice(storage: FakeStorage = createFakeStorage()) {
-  const store = await launchStore(storage);
-  const { fileSystem } = storage;
-  return {
-    storage,
-    fileSystem,
-    store,
-    createArchive: (options = NO_PROGRESS) =>
-      createBackupArchive(store, fileSystem, options),
-    restoreArchive: (archive: Uint8Array, options = NO_PROGRESS) => {
-      fileSystem.writeFile(ARCHIVE_PATH, archive);
-      return store.dispatch(restoreBackup(ARCHIVE_PATH, options));
-    },
-    listStoredData: () => [
-      ...storage.keyValueStorage.values,
-      ...fileSystem.listPaths(fileSystem.documentDirectory),
-    ],
-  };
-}
-
-async function launchSourceDevice() {
-  const fileSystem = new FakeFileSystem();
-  const entries = [
-    createTestEntryWithPhotos(fileSystem, ['photo-a', 'photo-b'], {
-      text: 'Fox 🦊\nby the creek\r\n"quoted"',
-      observedAt: '2025-03-03T08:00:00+01:00',
-    }),
-    createTestEntryWithPhotos(fileSystem, [PHOTO_WITH_ZIP_SIGNATURES], {
-      text: 'Żubr w Białowieży',
-      observedAt: '2025-03-02T08:00:00+01:00',
-    }),
-    createTestEntryWithPhotos(fileSystem, ['photo-d'], {
-      iucnStatus: 'EN',
-      lat: 26.01,
-      lon: 76.5,
-      observedAt: '2025-03-01T08:00:00+05:30',
-    }),
-  ];
-  const favorites = [
-    { parkId: 'za-kruger', addedAt: '2025-01-01T00:00:00.000Z' },
-  ];
-  const storage = createFakeStorage(
-    { journalEntries: entries, favorites },
-    fileSystem,
-  );
-  return { entries, ...(await launchDevice(storage)) };
-}
-
-function editMembers(
-  archive: Uint8Array,
-  applyEdit: (members: Unzipped) => unknown,
-) {
-  const members = unzipSync(archive);
-  applyEdit(members);
-  return zipSync(members, { level: 0 });
-}
-
-function findMemberName(members: Unzipped, prefix: string) {
-  return Object.keys(members).findLast(name => name.startsWith(prefix)) ?? '';
-}
-
-function replaceMemberText(
-  archive: Uint8Array,
-  prefix: string,
-  pattern: string | RegExp,
-  replacement: string,
-) {
-  return editMembers(archive, members => {
-    const name = findMemberName(members, prefix);
-    members[name] = strToU8(
-      strFromU8(members[name]).replace(pattern, replacement),
-    );
-  });
-}
-
-function addMember(archive: Uint8Array, name: string) {
-  return editMembers(archive, members => (members[name] = strToU8('content')));
-}
-
-function removeMember(archive: Uint8Array, prefix: string) {
-  return editMembers(
-    archive,
-    members => delete members[findMemberName(members, prefix)],
-  );
-}
-
-function setLastMemberSize(archive: Uint8Array, sizeBytes: number) {
-  const bytes = Buffer.from(archive);
-  const originalSizeOffset = bytes.lastIndexOf('PK\x01\x02') + 24;
-  bytes.writeUInt32LE(sizeBytes, originalSizeOffset);
-  return bytes;
-}
+import {
+  launchDevice,
+  launchSourceDevice,
+  PHOTO_WITH_ZIP_SIGNATURES,
+} from './backupDevices';
 
 describe('a backup of three entries restored twice on an empty device', () => {
   async function restoreTwice() {
@@ -273,85 +173,6 @@ describe('restoreBackup', () => {
     await expect(target.restoreArchive(archive)).rejects.toMatchObject({
       code: 'insufficientSpace',
     });
-  });
-});
-
-describe.each<[string, string, (archive: Uint8Array) => Uint8Array]>([
-  ['no content', 'unknownFormat', () => new Uint8Array()],
-  [
-    'plain text',
-    'unknownFormat',
-    () => strToU8('This is not an archive, only a line of text.'),
-  ],
-  [
-    'no manifest',
-    'unknownFormat',
-    archive => removeMember(archive, 'manifest'),
-  ],
-  ['a truncated end', 'corrupt', archive => archive.slice(0, -30)],
-  [
-    'a changed byte in the last photo',
-    'corrupt',
-    archive =>
-      strToU8(strFromU8(archive, true).replace('photo-d', 'photo-x'), true),
-  ],
-  ['a missing photo', 'corrupt', archive => removeMember(archive, 'photos/')],
-  ['missing entries', 'corrupt', archive => removeMember(archive, 'entries/')],
-  [
-    'a photo name that traverses directories',
-    'corrupt',
-    archive =>
-      replaceMemberText(archive, 'entries/', /[\w-]+\.jpg/, '../../a.jpg'),
-  ],
-  [
-    'a newer version',
-    'unsupportedVersion',
-    archive =>
-      replaceMemberText(archive, 'manifest', '"version": 1', '"version": 2'),
-  ],
-  [
-    'a parent directory path',
-    'unsafePath',
-    archive => addMember(archive, 'photos/../../a.jpg'),
-  ],
-  [
-    'a backslash parent directory path',
-    'unsafePath',
-    archive => addMember(archive, '..\\a.jpg'),
-  ],
-  ['an absolute path', 'unsafePath', archive => addMember(archive, '/a.jpg')],
-  [
-    'an oversized member',
-    'limitExceeded',
-    archive => setLastMemberSize(archive, BACKUP_LIMITS.maxMemberBytes + 1),
-  ],
-  [
-    'an oversized extracted total',
-    'limitExceeded',
-    archive =>
-      setLastMemberSize(
-        addMember(archive, 'extra'),
-        BACKUP_LIMITS.maxArchiveBytes,
-      ),
-  ],
-])('an archive with %s', (_description, code, corruptArchive) => {
-  async function restoreInvalidArchive() {
-    const archive = await (await launchSourceDevice()).createArchive();
-    const target = await launchDevice();
-    const error = await target
-      .restoreArchive(corruptArchive(archive))
-      .catch(reason => reason);
-    return { target, error };
-  }
-
-  it(`is rejected as ${code}`, async () => {
-    const { error } = await restoreInvalidArchive();
-    expect(error).toMatchObject({ code });
-  });
-
-  it('changes nothing', async () => {
-    const { target } = await restoreInvalidArchive();
-    expect(target.listStoredData()).toEqual([]);
   });
 });
 
