@@ -93,9 +93,8 @@ export const speciesRowSchema = z.object({
   birdlifeId: numericIdCell,
   ebirdCode: nullableTextCell,
   amphibiawebId: numericIdCell,
-  updatedAt: z.iso
-    .date('expected a date as YYYY-MM-DD; format the column as text')
-    .transform(date => `${date}T00:00:00Z`),
+  // A date with a time, because spreadsheets rewrite a bare date in the local format.
+  updatedAt: z.iso.datetime('expected a time such as 2027-01-08T00:00:00Z'),
 });
 export type SpeciesRow = CsvRow<z.output<typeof speciesRowSchema>>;
 
