@@ -1,6 +1,49 @@
-/** Mock routes for sounds and for PDFs that are not published yet. */
+/** Mock routes for sounds, the map style, and media files that are not published yet. */
 import type { FastifyInstance } from 'fastify';
+import { CONTENT_DIRECTORY } from '../../publisher/buildCatalog';
+import {
+  createContentSource,
+  type ContentSource,
+} from '../../publisher/content/contentSource';
+import { listMediaAssets } from '../../publisher/media/listMediaAssets';
+import type { MediaAsset } from '../../publisher/media/mediaAsset';
+import { removeContentHash } from '../../src/domain/media/mediaKey';
+import { buildMockMapStyle } from './mockMapStyle';
+import { registerXenoCantoMockRoutes } from './xenoCantoMockRoutes';
+
+const PDF_URL_PATTERN = /^\/api\/v1\/media\/(.+\.pdf)$/;
+
+/** Keys omit the hash, so a PDF still opens when content/ has changed since the catalog was built. */
+function indexMediaAssets(source: ContentSource): Map<string, MediaAsset> {
+  return new Map(
+    listMediaAssets(source).map(asset => [removeContentHash(asset.key), asset]),
+  );
+}
 
 export async function registerMediaMockRoutes(
-  _app: FastifyInstance,
-): Promise<void> {}
+  app: FastifyInstance,
+): Promise<void> {
+  const source = createContentSource(CONTENT_DIRECTORY);
+
+  app.register(registerXenoCantoMockRoutes, { prefix: '/mock/xeno-canto' });
+  app.get('/mock/map/style.json', async () =>
+    source.loadOnce(buildMockMapStyle),
+  );
+
+  // The backend serves published files itself, so only an unpublished PDF is rendered here.
+  app.setNotFoundHandler(async (request, response) => {
+    const mediaKey = PDF_URL_PATTERN.exec(request.url)?.[1];
+    const asset =
+      mediaKey &&
+      source.loadOnce(indexMediaAssets).get(removeContentHash(mediaKey));
+    if (!asset) {
+      return response
+        .code(404)
+        .send({ code: 'not_found', message: 'Not found' });
+    }
+    return response
+      .code(200)
+      .type('application/pdf')
+      .send(await asset.render());
+  });
+}

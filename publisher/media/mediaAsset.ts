@@ -1,5 +1,5 @@
 /** A file in media storage whose key is known without rendering it. */
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { formatMediaKey } from '../../src/domain/media/mediaKey';
 
 export interface MediaAsset {
@@ -13,10 +13,8 @@ const CONTENT_HASH_LENGTH = 10;
 
 /** Hashes a Buffer's bytes, or the JSON of any other value. */
 export function calculateContentHash(inputs: unknown): string {
-  return createHash('sha256')
-    .update(Buffer.isBuffer(inputs) ? inputs : JSON.stringify(inputs))
-    .digest('hex')
-    .slice(0, CONTENT_HASH_LENGTH);
+  const data = Buffer.isBuffer(inputs) ? inputs : JSON.stringify(inputs);
+  return hash('sha256', data).slice(0, CONTENT_HASH_LENGTH);
 }
 
 /** `inputs` must hold everything that rendering reads, including a layout version. */

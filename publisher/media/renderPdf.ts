@@ -1,6 +1,7 @@
 /** Shared pdfkit setup: the app's fonts, metadata, and the same bytes for the same input. */
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
+import { openSync } from 'fontkit';
 import PDFDocument from 'pdfkit';
 import { FONTS } from '../../src/theme/typography';
 
@@ -13,6 +14,19 @@ interface PdfOptions extends PDFKit.PDFDocumentOptions {
 const FONT_DIRECTORY = path.resolve(__dirname, '../../src/assets/fonts');
 /** pdfkit defaults to the current time, which would change the content behind a key. */
 const CREATION_DATE = new Date(0);
+
+const fontsByName = new Map<string, unknown>();
+
+/** pdfkit accepts a parsed font, though its typings do not. Parsing takes longer than drawing a page. */
+function getFont(fontName: string): PDFKit.Mixins.PDFFontSource {
+  if (!fontsByName.has(fontName)) {
+    fontsByName.set(
+      fontName,
+      openSync(path.join(FONT_DIRECTORY, `${fontName}.ttf`)),
+    );
+  }
+  return fontsByName.get(fontName) as PDFKit.Mixins.PDFFontSource;
+}
 
 /** `drawPages` selects a font with `document.font(FONTS.regular)`. Only used glyphs are embedded. */
 export async function renderPdf(
@@ -33,10 +47,7 @@ export async function renderPdf(
     },
   });
   for (const fontName of Object.values(FONTS)) {
-    document.registerFont(
-      fontName,
-      path.join(FONT_DIRECTORY, `${fontName}.ttf`),
-    );
+    document.registerFont(fontName, getFont(fontName));
   }
   drawPages(document.font(FONTS.regular));
   document.end();

@@ -1,16 +1,11 @@
-/** Recognizes PDF and audio files by their content, so that an error page is never taken for one. */
+/** Checks a downloaded file's content, so that an error page is never taken for a PDF or a clip. */
+import {
+  isAudioHeader,
+  isCompletePdf,
+  PDF_TRAILER_LENGTH,
+  SIGNATURE_LENGTH,
+} from '../domain/media/fileSignatures';
 import type { FileSystemAdapter } from '../types/storage';
-
-const HEADER_LENGTH = 12;
-/** A PDF's end marker lies within this many bytes of its end. */
-const PDF_TRAILER_LENGTH = 1024;
-
-const AUDIO_SIGNATURES = {
-  taggedMp3: /^ID3/,
-  mp3Frame: /^\xff[\xe0-\xfb]/,
-  wav: /^RIFF[\s\S]{4}WAVE/,
-  flac: /^fLaC/,
-};
 
 /** Returns one character for each byte from `start` up to `end`. */
 async function readBinaryString(
@@ -33,7 +28,7 @@ function readHeader(
     fileSystem,
     path,
     0,
-    Math.min(HEADER_LENGTH, sizeBytes),
+    Math.min(SIGNATURE_LENGTH, sizeBytes),
   );
 }
 
@@ -42,10 +37,7 @@ export async function isAudioFile(
   path: string,
   sizeBytes: number,
 ): Promise<boolean> {
-  const header = await readHeader(fileSystem, path, sizeBytes);
-  return Object.values(AUDIO_SIGNATURES).some(signature =>
-    signature.test(header),
-  );
+  return isAudioHeader(await readHeader(fileSystem, path, sizeBytes));
 }
 
 export async function isCompletePdfFile(
@@ -53,12 +45,9 @@ export async function isCompletePdfFile(
   path: string,
   sizeBytes: number,
 ): Promise<boolean> {
-  const header = await readHeader(fileSystem, path, sizeBytes);
-  const trailer = await readBinaryString(
-    fileSystem,
-    path,
-    Math.max(sizeBytes - PDF_TRAILER_LENGTH, 0),
-    sizeBytes,
+  const trailerStart = Math.max(sizeBytes - PDF_TRAILER_LENGTH, 0);
+  return isCompletePdf(
+    await readHeader(fileSystem, path, sizeBytes),
+    await readBinaryString(fileSystem, path, trailerStart, sizeBytes),
   );
-  return header.startsWith('%PDF-') && trailer.includes('%%EOF');
 }

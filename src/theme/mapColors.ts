@@ -15,13 +15,13 @@ export const MAP_SIZES = {
 
 /** For the tile map too, whose outdoors style is light in both themes. */
 export const LIGHT_MAP_COLORS = {
-  water: '#CFE0E3',
-  land: '#F6F1E1',
+  water: '#DDEBEF',
+  land: '#F8F4E6',
   border: '#B3A88F',
   graticule: '#5A53451F',
   graticuleLabel: '#5A5345',
-  range: '#D2600F',
-  rangeOutline: '#A3470A',
+  range: '#FF7A00',
+  rangeOutline: '#B34A00',
   marker: '#3B5A32',
   selectedMarker: '#D2600F',
   userPosition: '#1D6FD0',

@@ -5,6 +5,7 @@ import { G, Path, Text } from 'react-native-svg';
 import { buildGeometryPath } from '../../domain/map/geometryPath';
 import { buildGraticule } from '../../domain/map/graticule';
 import type { MapViewport } from '../../domain/map/mapViewport';
+import { extractRangeOutline } from '../../domain/map/rangeOutline';
 import {
   MAP_SIZES,
   RANGE_FILL_OPACITY,
@@ -40,14 +41,20 @@ function GeographyLayer({
       />
       <Path d={graticule.path} fill="none" stroke={colors.graticule} />
       {rangeGeometry && (
-        <Path
-          d={buildGeometryPath(rangeGeometry, viewport)}
-          fill={colors.range}
-          fillOpacity={RANGE_FILL_OPACITY}
-          fillRule="evenodd"
-          stroke={colors.rangeOutline}
-          strokeWidth={MAP_SIZES.rangeOutlineWidth}
-        />
+        <>
+          <Path
+            d={buildGeometryPath(rangeGeometry, viewport)}
+            fill={colors.range}
+            fillOpacity={RANGE_FILL_OPACITY}
+            fillRule="evenodd"
+          />
+          <Path
+            d={buildGeometryPath(extractRangeOutline(rangeGeometry), viewport)}
+            fill="none"
+            stroke={colors.rangeOutline}
+            strokeWidth={MAP_SIZES.rangeOutlineWidth}
+          />
+        </>
       )}
       <G
         fill={colors.graticuleLabel}

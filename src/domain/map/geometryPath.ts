@@ -1,8 +1,8 @@
 /**
- * Converts GeoJSON to one SVG path in viewport points. It omits rings and vertices that
+ * Converts GeoJSON to one SVG path in viewport points. It omits lines and vertices that
  * would not be visible, which keeps the path short and the work small without a JIT.
  */
-import type { MultiPolygon, Position } from 'geojson';
+import type { MultiLineString, MultiPolygon, Position } from 'geojson';
 import type { GeoBounds } from '../../types/geography';
 import {
   calculateVisibleBounds,
@@ -12,7 +12,9 @@ import {
   type MapViewport,
 } from './mapViewport';
 
-interface BoundedRing extends GeoBounds {
+type MapGeometry = MultiPolygon | MultiLineString;
+
+interface BoundedLine extends GeoBounds {
   positions: Position[];
 }
 
@@ -22,9 +24,9 @@ const STEPS_PER_POINT = 10;
 /** Keeps the stroke of a shortened edge outside the viewport. */
 const CLIP_MARGIN = 4;
 
-const boundedRingsByGeometry = new WeakMap<MultiPolygon, BoundedRing[]>();
+const boundedLinesByGeometry = new WeakMap<MapGeometry, BoundedLine[]>();
 
-function createBoundedRing(positions: Position[]): BoundedRing {
+function createBoundedLine(positions: Position[]): BoundedLine {
   const longitudes = positions.map(position => position[0]);
   const latitudes = positions.map(position => position[1]);
   return {
@@ -36,12 +38,16 @@ function createBoundedRing(positions: Position[]): BoundedRing {
   };
 }
 
-function getBoundedRings(geometry: MultiPolygon): BoundedRing[] {
-  const rings =
-    boundedRingsByGeometry.get(geometry) ??
-    geometry.coordinates.flat().map(createBoundedRing);
-  boundedRingsByGeometry.set(geometry, rings);
-  return rings;
+function listLines({ type, coordinates }: MapGeometry): Position[][] {
+  return type === 'MultiPolygon' ? coordinates.flat() : coordinates;
+}
+
+function getBoundedLines(geometry: MapGeometry): BoundedLine[] {
+  const lines =
+    boundedLinesByGeometry.get(geometry) ??
+    listLines(geometry).map(createBoundedLine);
+  boundedLinesByGeometry.set(geometry, lines);
+  return lines;
 }
 
 /** Whether three values all lie beyond the same end of the range from 0 to `length`. */
@@ -63,8 +69,8 @@ export function formatPathPoint(x: number, y: number): string {
   }`;
 }
 
-/** A ring smaller than one segment becomes a dot under a round line cap. */
-function buildRingPath(
+/** A line shorter than one segment becomes a dot under a round line cap. */
+function buildLinePath(
   positions: Position[],
   lonOffset: number,
   viewport: MapViewport,
@@ -103,37 +109,41 @@ function buildRingPath(
     xValues[index] = x;
     yValues[index] = y;
   }
-  return `M${xValues
-    .map((x, index) => formatPathPoint(x, yValues[index]))
-    .join('L')}Z`;
+  const points = xValues.map((x, index) => formatPathPoint(x, yValues[index]));
+  return `M${points.join('L')}${points.length === 1 ? 'h0' : ''}`;
 }
 
 /** Repeats `geometry` on each visible copy of the world. Fill it with the even-odd rule. */
 export function buildGeometryPath(
-  geometry: MultiPolygon,
+  geometry: MapGeometry,
   viewport: MapViewport,
 ): string {
   const visibleBounds = calculateVisibleBounds(viewport);
-  const ringPaths: string[] = [];
-  for (const ring of getBoundedRings(geometry)) {
-    if (ring.south > visibleBounds.north || ring.north < visibleBounds.south) {
+  const closeCommand = geometry.type === 'MultiPolygon' ? 'Z' : '';
+  const linePaths: string[] = [];
+  for (const line of getBoundedLines(geometry)) {
+    if (line.south > visibleBounds.north || line.north < visibleBounds.south) {
       continue;
     }
     const firstCopyIndex = Math.ceil(
-      (visibleBounds.west - ring.east) / WORLD_SPAN_DEGREES,
+      (visibleBounds.west - line.east) / WORLD_SPAN_DEGREES,
     );
     const lastCopyIndex = Math.floor(
-      (visibleBounds.east - ring.west) / WORLD_SPAN_DEGREES,
+      (visibleBounds.east - line.west) / WORLD_SPAN_DEGREES,
     );
     for (
       let copyIndex = firstCopyIndex;
       copyIndex <= lastCopyIndex;
       copyIndex++
     ) {
-      ringPaths.push(
-        buildRingPath(ring.positions, copyIndex * WORLD_SPAN_DEGREES, viewport),
+      linePaths.push(
+        buildLinePath(
+          line.positions,
+          copyIndex * WORLD_SPAN_DEGREES,
+          viewport,
+        ) + closeCommand,
       );
     }
   }
-  return ringPaths.join('');
+  return linePaths.join('');
 }

@@ -47,10 +47,15 @@ export function fitViewport(
       height: Math.max(height - 2 * padding, 1),
     },
   );
+  // Keeps the space beyond a pole out of view.
+  const maxCenterLat = Math.max(90 - height / 2 / pointsPerLat, 0);
   return {
     width,
     height,
-    center: { lon: (west + east) / 2, lat: (south + north) / 2 },
+    center: {
+      lon: (west + east) / 2,
+      lat: Math.max(-maxCenterLat, Math.min((south + north) / 2, maxCenterLat)),
+    },
     pointsPerLon: pointsPerLat * lonScale,
     pointsPerLat,
   };
