@@ -42,6 +42,7 @@ export const adjustmentRowSchema = z
     message: 'a value is required unless action is "limit"',
   })
   .refine(row => (row.south ?? -90) < (row.north ?? 90), {
+    when: ({ issues }) => issues.length === 0,
     path: ['south'],
     message: 'expected a latitude less than north',
   });

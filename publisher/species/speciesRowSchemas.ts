@@ -94,7 +94,10 @@ export const speciesRowSchema = z.object({
   ebirdCode: nullableTextCell,
   amphibiawebId: numericIdCell,
   // A date with a time, because spreadsheets rewrite a bare date in the local format.
-  updatedAt: z.iso.datetime('expected a time such as 2027-01-08T00:00:00Z'),
+  updatedAt: z.iso.datetime({
+    offset: true,
+    message: 'expected a time such as 2027-01-08T00:00:00Z',
+  }),
 });
 export type SpeciesRow = CsvRow<z.output<typeof speciesRowSchema>>;
 

@@ -84,7 +84,7 @@ export const speciesDetailsSchema = z.object({
   birdlifeId: nullableText,
   ebirdCode: nullableText,
   amphibiawebId: nullableText,
-  updatedAt: z.iso.datetime(),
+  updatedAt: z.iso.datetime({ offset: true }),
 });
 export type SpeciesDetails = z.infer<typeof speciesDetailsSchema>;
 
