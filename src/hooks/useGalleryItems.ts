@@ -11,17 +11,21 @@ import { useAppSelector } from '../store/hooks';
 import { selectJournalEntries } from '../store/journal/journalSelectors';
 import { useFootprintCandidates } from './useFootprintCandidates';
 import { useSpeciesIndex } from './useSpeciesIndex';
+import { useSpeciesPresence } from './useSpeciesPresence';
 
 interface GalleryItems {
   items: GalleryItem[];
   catalogQuery: UseQueryResult<unknown>;
 }
 
+/** Without `speciesIds`, the species at the selected location come first. */
 export function useGalleryItems(speciesIds?: readonly string[]): GalleryItems {
-  const catalogQuery = useFootprintCandidates();
-  const candidates = catalogQuery.data;
+  const candidatesQuery = useFootprintCandidates();
+  const presenceQuery = useSpeciesPresence();
   const speciesById = useSpeciesIndex().data?.speciesById;
   const entries = useAppSelector(selectJournalEntries);
+  const candidates = candidatesQuery.data;
+  const presence = speciesIds ? null : presenceQuery.data ?? null;
 
   const items = useMemo(() => {
     if (!candidates || !speciesById) {
@@ -29,10 +33,13 @@ export function useGalleryItems(speciesIds?: readonly string[]): GalleryItems {
     }
     const allItems = [
       ...createJournalPhotoItems(entries, speciesById),
-      ...createDrawingItems(candidates),
+      ...createDrawingItems(candidates, presence),
     ];
     return speciesIds ? restrictGalleryItems(allItems, speciesIds) : allItems;
-  }, [candidates, entries, speciesById, speciesIds]);
+  }, [candidates, entries, presence, speciesById, speciesIds]);
 
-  return { items, catalogQuery };
+  return {
+    items,
+    catalogQuery: presenceQuery.isPending ? presenceQuery : candidatesQuery,
+  };
 }

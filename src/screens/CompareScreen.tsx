@@ -26,18 +26,22 @@ export default function CompareScreen({
               observation={observation}
             />
           )}
-          {decidingTraits.length > 0 && (
-            <Section title="What decides it">
-              {decidingTraits.map(({ firstSpecies, secondSpecies, text }) => (
-                <Card key={`${firstSpecies.id} ${secondSpecies.id}`}>
-                  <AppText variant="cardTitle">
-                    {firstSpecies.commonName} or {secondSpecies.commonName}?
-                  </AppText>
-                  <AppText>{text}</AppText>
-                </Card>
-              ))}
-            </Section>
-          )}
+          <Section title="What decides it">
+            {decidingTraits.map(({ firstSpecies, secondSpecies, text }) => (
+              <Card key={`${firstSpecies.id} ${secondSpecies.id}`}>
+                <AppText variant="cardTitle">
+                  {firstSpecies.commonName} or {secondSpecies.commonName}?
+                </AppText>
+                <AppText>{text}</AppText>
+              </Card>
+            ))}
+            {decidingTraits.length === 0 && (
+              <AppText>
+                The guide lists no single deciding trait for these. Go by the
+                figures below, and by where each one lives.
+              </AppText>
+            )}
+          </Section>
           {illustratedRecords.length > 0 && (
             <Section title="Side by side">
               <ComparisonTable candidates={illustratedRecords} />

@@ -18,7 +18,7 @@ import { useSetting } from '../hooks/useSettings';
 import type { ScreenProps } from '../navigation/types';
 import { UNIDENTIFIED_SPECIES_ID } from '../types/journal';
 
-const MAX_MATCH_COUNT = 10;
+const MAX_MATCH_COUNT = 40;
 
 export default function FootprintKeyScreen({
   navigation,

@@ -1,5 +1,4 @@
 /** The answers of Quick identify and the species traits they are compared with. */
-import type { ClawFrequency } from './footprint';
 import type { Continent } from './geography';
 import type { Diet, SpeciesSummary, SpeciesType } from './species';
 
@@ -18,10 +17,11 @@ export interface TraitQuery {
   claws?: ClawAnswer;
 }
 
-/** `feet` comes from the species' record, else its taxon's; it is empty without either. */
+/** The lists hold the answers that match either foot, and are empty without a footprint. */
 export interface SpeciesTraits {
   species: SpeciesSummary;
-  feet: readonly { toeCount: number; claws: ClawFrequency }[];
+  toeCounts: readonly number[];
+  clawAnswers: readonly ClawAnswer[];
 }
 
 export interface TraitMatch {

@@ -1,8 +1,9 @@
 /** The ranked species of the footprint key, each with a checkbox for the comparison. */
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { FootprintMatch } from '../../types/footprint';
 import AppText from '../common/AppText';
+import Button from '../common/Button';
 import Icon from '../common/Icon';
 import Notice from '../common/Notice';
 import Touchable from '../common/Touchable';
@@ -15,12 +16,15 @@ interface FootprintMatchListProps {
   onToggleSelection: (speciesId: string) => void;
 }
 
+const PAGE_SIZE = 5;
+
 export default function FootprintMatchList({
   matches,
   selectedIds,
   onMatchPress,
   onToggleSelection,
 }: FootprintMatchListProps): ReactElement {
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const hasFullMatch = matches.some(
     match => match.mismatchedTraits.length === 0,
   );
@@ -52,7 +56,7 @@ export default function FootprintMatchList({
       {!hasFullMatch && (
         <Notice message="None of these fits every answer. Check a second print: one is often two feet on top of each other." />
       )}
-      {matches.map(match => (
+      {matches.slice(0, visibleCount).map(match => (
         <FootprintMatchCard
           key={match.species.id}
           match={match}
@@ -60,6 +64,13 @@ export default function FootprintMatchList({
           accessory={renderCheckbox(match)}
         />
       ))}
+      {visibleCount < matches.length && (
+        <Button
+          variant="text"
+          label="Show more matches"
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
     </>
   );
 }

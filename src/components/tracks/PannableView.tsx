@@ -1,5 +1,5 @@
 /** Centers its content, and lets the user drag the part that overflows into view. */
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
@@ -40,6 +40,12 @@ export default function PannableView({
   const isPannable = maxOffsetX > 0 || maxOffsetY > 0;
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
+
+  // Content that overflows starts with its top center in view.
+  useEffect(() => {
+    offsetX.set(0);
+    offsetY.set(maxOffsetY);
+  }, [maxOffsetX, maxOffsetY, offsetX, offsetY]);
 
   const panGesture = usePanGesture({
     enabled: isPannable,

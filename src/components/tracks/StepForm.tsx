@@ -5,13 +5,18 @@ import {
   type ReactNode,
   type RefObject,
 } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  StyleSheet,
+  View,
+  type ScrollView,
+} from 'react-native';
 import { SPACING } from '../../theme/metrics';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
-import Chip from '../common/Chip';
 import ProgressBar from '../common/ProgressBar';
 import ScrollScreen from '../common/ScrollScreen';
+import StepChips from './StepChips';
 
 export interface FormStep {
   title: string;
@@ -53,25 +58,11 @@ export default function StepForm({
   const header = (
     <>
       {hero}
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
-      >
-        {steps.map((step, index) => (
-          <Chip
-            key={step.title}
-            role="button"
-            label={step.answerLabel ?? step.title}
-            accessibilityLabel={`${step.title}: ${
-              step.answerLabel ?? 'not answered'
-            }`}
-            isSelected={step.answerLabel !== undefined}
-            onPress={() => onStepChange(index)}
-          />
-        ))}
-      </ScrollView>
+      <StepChips
+        steps={steps}
+        stepIndex={stepIndex}
+        onStepChange={onStepChange}
+      />
     </>
   );
 
@@ -120,11 +111,6 @@ export default function StepForm({
 }
 
 const styles = StyleSheet.create({
-  chips: {
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.gutter,
-    paddingTop: SPACING.sm,
-  },
   navigation: { marginTop: -SPACING.gutter },
   counterRow: {
     flexDirection: 'row',

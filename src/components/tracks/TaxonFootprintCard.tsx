@@ -34,7 +34,7 @@ export default function TaxonFootprintCard({
   const toeCounts = { front: frontToeCount, hind: hindToeCount };
   return (
     <Card>
-      <Badge label="Family print" />
+      <Badge label={taxon === species.order ? 'Group print' : 'Family print'} />
       <View style={styles.row}>
         {FEET.map(foot => {
           const toeCount = toeCounts[foot];

@@ -26,10 +26,14 @@ export default function TracksSection({
   }
 
   function renderTracks(tracks: SpeciesTracks): ReactElement {
+    const gaitProps = {
+      formKey: tracks.form.key,
+      isBiped: species.type === 'bird',
+    };
     return tracks.level === 'species' ? (
       <>
         <FootprintRecordCard illustratedRecord={tracks} />
-        <GaitCard gait={tracks.record.gait} />
+        <GaitCard gait={tracks.record.gait} {...gaitProps} />
         <SimilarSpeciesSection
           speciesId={species.id}
           observation={observation}
@@ -41,7 +45,7 @@ export default function TracksSection({
           species={species}
           taxonFootprint={tracks.taxonFootprint}
         />
-        <GaitCard gait={tracks.taxonFootprint.gait} />
+        <GaitCard gait={tracks.taxonFootprint.gait} {...gaitProps} />
       </>
     );
   }

@@ -32,7 +32,7 @@ const TYPE_SILHOUETTE_KEYS: Record<SpeciesType, string> = {
 
 const CONTINENT_SILHOUETTE_KEYS: Record<Continent, string> = {
   Africa: 'giraffe',
-  Asia: 'panda',
+  Asia: 'tiger',
   Europe: 'hedgehog',
   NorthAmerica: 'game-icons-bison',
   SouthAmerica: 'llama',

@@ -1,5 +1,9 @@
 /** The rows of the comparison table, as user-facing text. */
-import type { FootprintRecord, FootRecord } from '../../types/footprint';
+import type {
+  FootprintDimension,
+  FootprintRecord,
+  FootRecord,
+} from '../../types/footprint';
 import { FEET } from '../../types/observation';
 import type { UnitSystem } from '../../types/settings';
 import { FOOT_LABELS, GAIT_LABELS } from '../journal/trackLabels';
@@ -24,6 +28,14 @@ function formatToeCounts([
     : `${firstFoot.toeCount} front, ${secondFoot.toeCount} hind`;
 }
 
+/** Moves the qualifier to its own line, so that a narrow column does not split the range. */
+function formatStackedDimension(
+  dimension: FootprintDimension,
+  unitSystem: UnitSystem,
+): string {
+  return formatDimension(dimension, unitSystem).replace(' ', '\n');
+}
+
 function createSizeRows(
   records: readonly FootprintRecord[],
   unitSystem: UnitSystem,
@@ -34,7 +46,7 @@ function createSizeRows(
       values: records.map(record => {
         const footRecord = findFoot(record, foot);
         return footRecord
-          ? formatDimension(footRecord[dimensionName], unitSystem)
+          ? formatStackedDimension(footRecord[dimensionName], unitSystem)
           : MISSING_VALUE;
       }),
     })),

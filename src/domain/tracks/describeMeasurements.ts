@@ -27,7 +27,7 @@ export function describeMeasurements(record: FootprintRecord): string {
   const sentences = [
     describeClawConvention(record),
     hasApproximateSize &&
-      'Sizes marked “approx.” are approximate: our own estimates, with no published source.',
+      'Sizes marked “approx.” are approximate: model-written, with no published source.',
   ];
   return sentences.filter(Boolean).join(' ');
 }

@@ -8,8 +8,13 @@ import type {
 } from '../../types/footprint';
 import type { UnitSystem } from '../../types/settings';
 import { FOOT_LABELS } from '../journal/trackLabels';
-import { formatMeasurementRange } from '../units/formatMeasurement';
+import {
+  formatMeasurementRange,
+  MM_PER_INCH,
+} from '../units/formatMeasurement';
 import { formatCount } from '../units/formatNumber';
+
+const NO_BREAK_SPACE = '\u00a0';
 
 export const SHAPE_LABELS: Record<FootprintShape, string> = {
   ovalPaw: 'Oval paw',
@@ -42,32 +47,49 @@ export function formatFootLabel(
   return record.feet.length === 1 ? 'Foot' : `${FOOT_LABELS[foot]} foot`;
 }
 
-/** An uncited figure reads "approx.", and a single cited value reads "about". */
-export function formatDimension(
-  { minMm, maxMm, isApproximate }: FootprintDimension,
-  unitSystem: UnitSystem,
-): string {
-  const text = formatMeasurementRange(minMm, maxMm, 'footprintMm', unitSystem);
-  if (isApproximate) {
-    return `approx. ${text}`;
-  }
-  return minMm === maxMm ? `about ${text}` : text;
+/** A species' size is not precise to more than a tenth of an inch. */
+function roundBoundMm(sizeMm: number, unitSystem: UnitSystem): number {
+  const stepMm = unitSystem === 'imperial' ? MM_PER_INCH / 10 : 1;
+  return Math.max(1, Math.round(sizeMm / stepMm)) * stepMm;
 }
 
-/** Length by width on one line, qualified once. */
+/** The space before the unit is non-breaking. */
+function formatBounds(
+  { minMm, maxMm }: FootprintDimension,
+  unitSystem: UnitSystem,
+): string {
+  const text = formatMeasurementRange(
+    roundBoundMm(minMm, unitSystem),
+    roundBoundMm(maxMm, unitSystem),
+    'footprintMm',
+    unitSystem,
+  );
+  return text.replace(' ', NO_BREAK_SPACE);
+}
+
+/** An uncited figure reads "approx.", and a single cited value reads "about". */
+function getQualifier(dimensions: FootprintDimension[]): string {
+  if (dimensions.some(({ isApproximate }) => isApproximate)) {
+    return 'approx. ';
+  }
+  return dimensions.some(({ minMm, maxMm }) => minMm === maxMm) ? 'about ' : '';
+}
+
+export function formatDimension(
+  dimension: FootprintDimension,
+  unitSystem: UnitSystem,
+): string {
+  return getQualifier([dimension]) + formatBounds(dimension, unitSystem);
+}
+
+/** Length by width on one line, with one qualifier and one unit. */
 export function formatFootSize(
   { length, width }: FootRecord,
   unitSystem: UnitSystem,
 ): string {
-  const isApproximate = length.isApproximate || width.isApproximate;
-  const lengthText = formatDimension({ ...length, isApproximate }, unitSystem);
-  const widthText = formatMeasurementRange(
-    width.minMm,
-    width.maxMm,
-    'footprintMm',
-    unitSystem,
-  );
-  return `${lengthText} × ${widthText}`;
+  const [lengthText] = formatBounds(length, unitSystem).split(NO_BREAK_SPACE);
+  const widthText = formatBounds(width, unitSystem);
+  return `${getQualifier([length, width])}${lengthText} × ${widthText}`;
 }
 
 export function formatToesAndClaws(

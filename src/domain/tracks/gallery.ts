@@ -10,10 +10,12 @@ import {
 } from '../../types/journal';
 import type {
   SpeciesIndex,
+  SpeciesPresence,
   SpeciesSummary,
   SpeciesType,
 } from '../../types/species';
 import { calculateTypicalSizeMm, findLargerFoot } from './footSize';
+import { moveOutOfRangeLast } from './similarSpecies';
 
 /** `species` is null for a journal photo of an unidentified animal. */
 export type GalleryItem = { key: string } & (
@@ -38,10 +40,10 @@ export const EMPTY_GALLERY_FILTER: GalleryFilter = {
   type: null,
 };
 
-/** Orders by shape and then by length, so that similar footprints are adjacent. */
-export function createDrawingItems(
+/** Orders by shape and then by descending length, so that similar footprints are adjacent. */
+function sortByShape(
   candidates: readonly FootprintCandidate[],
-): GalleryItem[] {
+): FootprintCandidate[] {
   return candidates
     .map(candidate => {
       const { shape, length } = findLargerFoot(candidate.record);
@@ -54,13 +56,18 @@ export function createDrawingItems(
     .sort(
       (first, second) =>
         first.shapeIndex - second.shapeIndex ||
-        first.lengthMm - second.lengthMm,
+        second.lengthMm - first.lengthMm,
     )
-    .map(({ candidate }) => ({
-      kind: 'drawing',
-      key: candidate.species.id,
-      ...candidate,
-    }));
+    .map(({ candidate }) => candidate);
+}
+
+export function createDrawingItems(
+  candidates: readonly FootprintCandidate[],
+  presence: SpeciesPresence | null,
+): GalleryItem[] {
+  return moveOutOfRangeLast(sortByShape(candidates), presence).map(
+    candidate => ({ kind: 'drawing', key: candidate.species.id, ...candidate }),
+  );
 }
 
 /** Omits the entries of animals that leave no footprint. */

@@ -90,7 +90,7 @@ function createMatch(
   return match;
 }
 
-/** An answer lowers a score and never excludes. The more common species wins a tie. */
+/** An answer lowers a score and never excludes. Ties go to the common, then the prominent. */
 export function rankSpeciesByFootprint(
   candidates: readonly FootprintCandidate[],
   query: FootprintQuery,
@@ -108,7 +108,9 @@ export function rankSpeciesByFootprint(
     .sort(
       (first, second) =>
         second.weight - first.weight ||
-        second.abundanceWeight - first.abundanceWeight,
+        second.abundanceWeight - first.abundanceWeight ||
+        second.candidate.species.prominence -
+          first.candidate.species.prominence,
     )
     .slice(0, options.maxResults)
     .map(weighted => createMatch(weighted, totalWeight));

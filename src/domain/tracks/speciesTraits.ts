@@ -1,25 +1,46 @@
 /** Prepares the name-ordered trait table that Quick identify scores. */
 import type {
+  ClawFrequency,
   FootprintRecord,
   TaxonFootprint,
   TaxonFootprintTable,
 } from '../../types/footprint';
 import type { SpeciesSummary } from '../../types/species';
-import type { SpeciesTraits } from '../../types/traitQuery';
+import type { ClawAnswer, SpeciesTraits } from '../../types/traitQuery';
 import { sortByCommonName } from '../species/nameOrder';
 import { findTaxonFootprint } from './taxonFootprint';
 
-function listTaxonFeet(
-  footprint: TaxonFootprint | null,
-): SpeciesTraits['feet'] {
-  if (!footprint) {
-    return [];
+const MATCHING_CLAW_ANSWERS: Record<ClawFrequency, ClawAnswer[]> = {
+  usually: ['yes'],
+  sometimes: ['yes', 'no'],
+  rarely: ['no'],
+  never: ['no'],
+};
+
+function createRecordTraits(
+  species: SpeciesSummary,
+  { feet }: FootprintRecord,
+): SpeciesTraits {
+  return {
+    species,
+    toeCounts: feet.map(foot => foot.toeCount),
+    clawAnswers: feet.flatMap(foot => MATCHING_CLAW_ANSWERS[foot.claws]),
+  };
+}
+
+function createInheritedTraits(
+  species: SpeciesSummary,
+  taxonFootprint: TaxonFootprint | null,
+): SpeciesTraits {
+  if (!taxonFootprint) {
+    return { species, toeCounts: [], clawAnswers: [] };
   }
-  const { frontToeCount, hindToeCount, claws } = footprint;
-  return [
-    { toeCount: frontToeCount ?? hindToeCount, claws },
-    { toeCount: hindToeCount, claws },
-  ];
+  const { frontToeCount, hindToeCount, claws } = taxonFootprint;
+  return {
+    species,
+    toeCounts: [frontToeCount ?? hindToeCount, hindToeCount],
+    clawAnswers: MATCHING_CLAW_ANSWERS[claws],
+  };
 }
 
 export function createSpeciesTraits(
@@ -27,13 +48,16 @@ export function createSpeciesTraits(
   records: readonly FootprintRecord[],
   taxonFootprints: TaxonFootprintTable,
 ): SpeciesTraits[] {
-  const feetBySpeciesId = new Map(
-    records.map(record => [record.speciesId, record.feet]),
+  const recordsById = new Map(
+    records.map(record => [record.speciesId, record]),
   );
-  return sortByCommonName(allSpecies).map(species => ({
-    species,
-    feet:
-      feetBySpeciesId.get(species.id) ??
-      listTaxonFeet(findTaxonFootprint(taxonFootprints, species)),
-  }));
+  return sortByCommonName(allSpecies).map(species => {
+    const record = recordsById.get(species.id);
+    return record
+      ? createRecordTraits(species, record)
+      : createInheritedTraits(
+          species,
+          findTaxonFootprint(taxonFootprints, species),
+        );
+  });
 }

@@ -1,5 +1,4 @@
 /** Quick identify's score: matched traits divided by answered traits. */
-import type { ClawFrequency } from '../../types/footprint';
 import type { SpeciesSummary } from '../../types/species';
 import type {
   SizeClass,
@@ -15,11 +14,6 @@ export const SIZE_CLASS_THRESHOLDS_CM = { small: 10, medium: 50, large: 150 };
 
 /** For matching only, a single length spans this fraction on each open side. */
 const SINGLE_LENGTH_MARGIN = 0.2;
-
-const CLAW_FREQUENCIES_BY_ANSWER: Record<'yes' | 'no', ClawFrequency[]> = {
-  yes: ['usually', 'sometimes'],
-  no: ['sometimes', 'rarely', 'never'],
-};
 
 function isInSizeClass(
   { sizeMinCm, sizeMaxCm }: SpeciesSummary,
@@ -64,15 +58,10 @@ function createPredicates(query: TraitQuery): TraitPredicate[] {
     predicates.push(({ species }) => species.continents.includes(continent));
   }
   if (toeCount !== undefined) {
-    predicates.push(({ feet }) =>
-      feet.some(foot => foot.toeCount === toeCount),
-    );
+    predicates.push(({ toeCounts }) => toeCounts.includes(toeCount));
   }
-  if (claws === 'yes' || claws === 'no') {
-    const frequencies = CLAW_FREQUENCIES_BY_ANSWER[claws];
-    predicates.push(({ feet }) =>
-      feet.some(foot => frequencies.includes(foot.claws)),
-    );
+  if (claws !== undefined && claws !== 'unknown') {
+    predicates.push(({ clawAnswers }) => clawAnswers.includes(claws));
   }
   return predicates;
 }
@@ -118,5 +107,8 @@ export function rankSpeciesByTraits(
       });
     }
   }
-  return matchesByMissCount.flat();
+  return matchesByMissCount.reduce(
+    (matches, group) => matches.concat(group),
+    [],
+  );
 }
