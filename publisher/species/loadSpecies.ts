@@ -24,7 +24,7 @@ import {
 
 export type { SpeciesRecord };
 
-export interface SpeciesContent {
+interface SpeciesContent {
   /** In index order: full profiles first, then the rest, each sorted by common name. */
   species: readonly SpeciesRecord[];
   speciesByScientificName: ReadonlyMap<string, SpeciesRecord>;

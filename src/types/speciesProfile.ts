@@ -97,7 +97,7 @@ export const familyProfileSchema = z.object({
 export type FamilyProfile = z.infer<typeof familyProfileSchema>;
 
 export const FAMILY_FIELDS = ['groupName', 'trackingTips', 'safety'] as const;
-export type FamilyField = (typeof FAMILY_FIELDS)[number];
+type FamilyField = (typeof FAMILY_FIELDS)[number];
 
 export interface ReferenceLink {
   label: string;

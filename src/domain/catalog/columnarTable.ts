@@ -6,7 +6,7 @@ interface DictionaryColumn {
   indexes: number[];
 }
 type EncodedColumn = unknown[] | DictionaryColumn;
-export type ColumnarTable = Record<string, EncodedColumn>;
+type ColumnarTable = Record<string, EncodedColumn>;
 
 /** Checks only the container, because zod's per-item parsing is slow without a JIT. */
 function createArraySchema<Item>(): z.ZodType<Item[]> {

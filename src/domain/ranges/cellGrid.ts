@@ -78,7 +78,7 @@ export function clipRuns(
   return clippedRuns;
 }
 
-export interface CellExtent {
+interface CellExtent {
   firstRow: number;
   endRow: number;
   firstColumn: number;

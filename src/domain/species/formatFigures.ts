@@ -16,7 +16,7 @@ export type SizeFields = Pick<
   SpeciesProfile,
   'sizeMinCm' | 'sizeMaxCm' | 'sizeKind' | 'sizeSource' | 'sizeMeasure'
 >;
-export type WeightFields = Pick<
+type WeightFields = Pick<
   SpeciesProfile,
   'weightMinKg' | 'weightMaxKg' | 'weightKind' | 'weightSource'
 >;

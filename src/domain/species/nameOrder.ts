@@ -1,8 +1,8 @@
 /** The alphabetical order of common names, without Intl, which is slow on Hermes. */
 const IGNORED_CHARACTER_PATTERN = /[\u0300-\u036f'’ʻ.]/g;
 
-/** Ignores case, accents and apostrophes. Compute it once per name, not per comparison. */
-export function getNameSortKey(name: string): string {
+/** Ignores case, accents and apostrophes. */
+function getNameSortKey(name: string): string {
   return name
     .normalize('NFD')
     .replace(IGNORED_CHARACTER_PATTERN, '')

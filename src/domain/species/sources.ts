@@ -1,7 +1,7 @@
 /** User-facing names of the data sources, and which source each fact comes from. */
 import type { SourceId, SpeciesProfile } from '../../types/speciesProfile';
 
-export interface SourceCredit {
+interface SourceCredit {
   /** Such as "Names, status". */
   facts: string;
   label: string;
