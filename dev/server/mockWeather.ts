@@ -24,7 +24,7 @@ export function generateDailyWeather(
   const pattern = WEATHER_PATTERNS[seed % WEATHER_PATTERNS.length];
   const annualMeanC = 27 - 0.007 * lat ** 2;
   const seasonalOffsetC =
-    -0.25 * lat * Math.cos((date.getUTCMonth() * Math.PI) / 6);
+    -0.15 * lat * Math.cos((date.getUTCMonth() * Math.PI) / 6);
   const meanC = annualMeanC + seasonalOffsetC + 2.5 * Math.sin(seed);
   const halfRangeC = 6 - pattern.rainPct / 30;
   return {

@@ -51,6 +51,12 @@ export function loadParks(source: ContentSource): ParkRecord[] {
     ...checkUniqueColumn(featuredRows, 'parkId'),
     ...checkUniqueColumn(countryRows, 'country'),
     ...checkLinkedColumn(
+      countryRows,
+      'country',
+      new Set(parkRows.map(row => row.country)),
+      PARKS_FILE_NAME,
+    ),
+    ...checkLinkedColumn(
       [...featuredRows, ...surveyRows, ...videoRows],
       'parkId',
       parksById,

@@ -1,23 +1,10 @@
 /** Checks the forecast parser against recorded Open-Meteo responses. Usage: tsx openMeteo.ts DIRECTORY */
 import assert from 'node:assert/strict';
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
 import { test } from 'node:test';
 import { parseForecastResponse } from '../../src/domain/forecast/parseForecastResponse';
+import { readRecordedResponses } from './readRecordedResponses';
 
-const [directory] = process.argv.slice(2);
-assert.ok(directory, 'the DIRECTORY argument is required');
-const fileNames = readdirSync(directory).filter(fileName =>
-  /^open-meteo-.*\.json$/.test(fileName),
-);
-assert.ok(
-  fileNames.length > 0,
-  `directory "${directory}" has no open-meteo-*.json file`,
-);
-
-for (const fileName of fileNames) {
-  const body = JSON.parse(readFileSync(path.join(directory, fileName), 'utf8'));
-
+for (const { fileName, body } of readRecordedResponses('open-meteo')) {
   if (body.error) {
     test(`rejects the error in ${fileName}`, () => {
       assert.throws(() => parseForecastResponse(body));

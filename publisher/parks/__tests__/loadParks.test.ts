@@ -153,6 +153,11 @@ describe('loadParks', () => {
       { parks: [{}, {}] },
       /row 3: id "pl-wigry" is already used/,
     ],
+    [
+      'other names for an unknown country',
+      { countries: 'Polnad,Polska' },
+      /"Polnad" is not in parks.csv/,
+    ],
     ['an invalid latitude', { parks: [{ lat: 91 }] }, /lat "91"/],
     [
       'a phone number that lost its plus sign',

@@ -6,7 +6,6 @@ import {
   getWeatherCondition,
   type WeatherCategory,
 } from '../../domain/forecast/weatherCodes';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useSetting } from '../../hooks/useSettings';
 import { SPACING } from '../../theme/metrics';
 import type { ForecastDay } from '../../types/forecast';
@@ -37,7 +36,6 @@ export default function ForecastRow({
   day,
   currentDate,
 }: ForecastRowProps): ReactElement {
-  const isLargeText = useIsLargeText();
   const texts = formatForecastDay(day, currentDate, useSetting('unitSystem'));
   const condition = getWeatherCondition(day.code);
   const textColor = day.date < currentDate ? 'secondaryText' : 'text';
@@ -48,41 +46,42 @@ export default function ForecastRow({
         size={28}
         color="artwork"
       />
-      <View style={isLargeText ? styles.wideDay : styles.day}>
-        <AppText variant="strong" color={textColor}>
-          {texts.day}
-        </AppText>
-        {condition.label !== null && (
-          <AppText variant="caption" color="secondaryText">
+      <View style={styles.texts}>
+        <View style={styles.line}>
+          <AppText variant="strong" color={textColor}>
+            {texts.day}
+          </AppText>
+          <AppText color="secondaryText">
+            {texts.min} /{' '}
+            <AppText variant="strong" color={textColor}>
+              {texts.max}
+            </AppText>
+          </AppText>
+        </View>
+        <View style={styles.line}>
+          <AppText variant="detail" color="secondaryText">
             {condition.label}
           </AppText>
-        )}
+          <View style={styles.rain}>
+            <Icon name="water-outline" size={16} color="highlight" />
+            <AppText variant="detail" color="secondaryText">
+              {texts.rain}
+            </AppText>
+          </View>
+        </View>
       </View>
-      <View style={styles.rain}>
-        <Icon name="water-outline" size={16} color="highlight" />
-        <AppText variant="detail" color="secondaryText">
-          {texts.rain}
-        </AppText>
-      </View>
-      <AppText color="secondaryText" style={styles.temperatures}>
-        {texts.min} /{' '}
-        <AppText variant="strong" color={textColor}>
-          {texts.max}
-        </AppText>
-      </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.cardGap },
+  texts: { flex: 1 },
+  line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
+    justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-  day: { flex: 1 },
-  wideDay: { width: '80%' },
-  rain: { flexDirection: 'row', alignItems: 'center', minWidth: 50 },
-  temperatures: { minWidth: 84, marginLeft: 'auto', textAlign: 'right' },
+  rain: { flexDirection: 'row', alignItems: 'center' },
 });

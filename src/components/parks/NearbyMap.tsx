@@ -23,8 +23,8 @@ interface NearbyMapProps {
   isFullScreen?: boolean;
 }
 
-/** Keeps the panel clear of the tile map's logo and attribution, which must stay visible. */
-const ATTRIBUTION_HEIGHT = 40;
+/** The panel floats at the top, because the zoom buttons and the attribution are at the bottom. */
+const FLOATING_PANEL_TOP = 40;
 
 export default function NearbyMap({
   parks,
@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
   floatingPanel: {
     ...CONTENT_COLUMN,
     position: 'absolute',
-    bottom: ATTRIBUTION_HEIGHT,
+    top: FLOATING_PANEL_TOP,
     paddingHorizontal: SPACING.sm,
   },
 });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatParkRegion } from '../../domain/parks/parkLabels';
 import { formatMeasurement } from '../../domain/units/formatMeasurement';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useSetting } from '../../hooks/useSettings';
 import { SPACING } from '../../theme/metrics';
 import type { Park } from '../../types/park';
@@ -37,12 +38,13 @@ function listKeyFigures(
 export default function ParkOverview({
   park,
 }: ParkOverviewProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const figures = listKeyFigures(park, useSetting('unitSystem'));
   return (
     <>
       <View style={styles.titleRow}>
         <View style={styles.titleTexts}>
-          <AppText role="heading" variant="title">
+          <AppText role="heading" variant={isLargeText ? 'header' : 'title'}>
             {park.name}
           </AppText>
           <AppText color="secondaryText">{formatParkRegion(park)}</AppText>

@@ -30,10 +30,12 @@ export default function ParkPage({ park }: ParkPageProps): ReactElement {
           )}
         </QueryBoundary>
         <ForecastSection park={park} />
-        <VideoSection
-          videos={park.videos}
-          searchText={`${park.name} wildlife`}
-        />
+        {park.videos.length > 0 && (
+          <VideoSection
+            videos={park.videos}
+            searchText={`${park.name} wildlife`}
+          />
+        )}
         <ContactSection park={park} />
       </DeferredContent>
     </ScrollScreen>

@@ -31,6 +31,7 @@ function ParkRow({
   return (
     <View style={styles.card}>
       <Touchable
+        role="button"
         aria-label={`${park.name}, ${detail}`}
         onPress={() => navigation.push('ParkDetail', { parkId: park.id })}
         style={styles.link}
