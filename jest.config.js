@@ -16,6 +16,7 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   'internmap',
   'p-timeout',
   'vlq',
+  '@turf',
 ];
 
 function createProject(platform, testMatch) {
@@ -30,6 +31,7 @@ function createProject(platform, testMatch) {
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch,
     setupFilesAfterEnv: ['<rootDir>/test/support/jestSetup.ts'],
+    transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
       `node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`,
     ],

@@ -15,6 +15,7 @@ import {
 } from './content/contentSource';
 import { readTextFile } from './content/readTextFile';
 import { buildDrawingChunks } from './drawings/buildDrawingChunks';
+import { buildMediaChunks } from './media/buildMediaChunks';
 import { buildParkChunks } from './parks/buildParkChunks';
 import { buildRangeChunks } from './ranges/buildRangeChunks';
 import { buildSearchChunks } from './search/buildSearchChunks';
@@ -48,6 +49,7 @@ const CHUNK_BUILDERS: ContentLoader<ChunkMap>[] = [
   buildTrackChunks,
   buildParkChunks,
   buildTownChunks,
+  buildMediaChunks,
 ];
 
 export function buildCatalog(source: ContentSource): SerializedCatalog {

@@ -8,7 +8,9 @@ import {
 } from 'react-native-safe-area-context';
 import ConnectivityBanner from './components/common/ConnectivityBanner';
 import RenderErrorBoundary from './components/common/RenderErrorBoundary';
+import StorageErrorBanner from './components/journal/StorageErrorBanner';
 import AppProviders, { type AppDependencies } from './context/AppProviders';
+import { useDownloadCleanup } from './hooks/useDownloadCleanup';
 import { useScanCleanup } from './hooks/useScanCleanup';
 import { useSetting } from './hooks/useSettings';
 import RootNavigation from './navigation/RootNavigation';
@@ -19,14 +21,18 @@ function AppContent(): ReactElement {
   const styles = useStyles();
   const hasCompletedOnboarding = useSetting('hasCompletedOnboarding');
   useScanCleanup();
+  useDownloadCleanup();
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <RenderErrorBoundary>
           <ConnectivityBanner />
-          {/* Below a banner, this provider reports a top inset of 0. */}
+          {/* Below a banner, a nested provider reports a top inset of 0. */}
           <SafeAreaProvider>
-            {hasCompletedOnboarding ? <RootNavigation /> : <WelcomeScreen />}
+            <StorageErrorBanner />
+            <SafeAreaProvider>
+              {hasCompletedOnboarding ? <RootNavigation /> : <WelcomeScreen />}
+            </SafeAreaProvider>
           </SafeAreaProvider>
         </RenderErrorBoundary>
       </SafeAreaProvider>

@@ -131,3 +131,6 @@ dialog :is(button, input) {
     border-radius: 0;
   }
 }
+[role='searchbox']:focus {
+  outline: none;
+}

@@ -1,6 +1,7 @@
 /** Searches towns and parks offline. The result is undefined for an empty query. */
 import { useMemo } from 'react';
 import { searchTowns } from '../domain/geography/towns';
+import { createParkLocation } from '../domain/parks/parkLocation';
 import { normalizeText } from '../domain/search/normalizeText';
 import { searchRecords } from '../domain/search/searchRecords';
 import { loadParkIndex, loadParkSearchIndex } from '../services/parkService';
@@ -54,14 +55,9 @@ export function useLocationSearch(query: string): LocationResult[] | undefined {
     const parkResults = searchRecords(parks, parkSearchIndex, phrase)
       .slice(0, MAX_RESULTS_PER_KIND)
       .map(
-        ({ id, name, country, lat, lon }): LocationResult => ({
-          location: {
-            source: 'park',
-            name,
-            coordinates: { lat, lon },
-            parkId: id,
-          },
-          description: country,
+        (park): LocationResult => ({
+          location: createParkLocation(park),
+          description: park.country,
         }),
       );
     return [...townResults, ...parkResults].sort(

@@ -4,7 +4,7 @@ import {
   refineCandidates,
   type RefinedCandidate,
 } from '../domain/identify/refineCandidates';
-import { loadSpeciesPresence } from '../services/rangeService';
+import { loadLocationPresence } from '../services/parkSpeciesService';
 import { findTaxon } from '../services/speciesService';
 import { loadFootprintCandidates } from '../services/trackService';
 import type { IdentifyAttempt } from '../types/identifyAttempt';
@@ -16,14 +16,14 @@ export function useRefinedCandidates(
   { id, mode, candidates }: IdentifyAttempt,
   observation: Observation,
 ): UseQueryResult<RefinedCandidate[]> {
-  const coordinates = useSelectedLocation()?.coordinates;
+  const location = useSelectedLocation();
   const query = {
     lengthMm: observation.printLengthMm,
     widthMm: observation.printWidthMm,
     substrate: observation.substrate,
   };
   return useCatalogQuery(
-    ['refinedCandidates', id, coordinates, query],
+    ['refinedCandidates', id, location, query],
     async catalog => {
       const resolvedCandidates = await Promise.all(
         candidates.map(async candidate => ({
@@ -31,8 +31,8 @@ export function useRefinedCandidates(
           taxon: await findTaxon(catalog, candidate.scientificName),
         })),
       );
-      const presence = coordinates
-        ? await loadSpeciesPresence(catalog, coordinates)
+      const presence = location
+        ? await loadLocationPresence(catalog, location)
         : null;
       const footprints = await loadFootprintCandidates(catalog);
       return refineCandidates(resolvedCandidates, {

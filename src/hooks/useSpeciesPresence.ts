@@ -1,6 +1,6 @@
 /** Which species occur at the selected location. The data is null without a location. */
 import type { UseQueryResult } from '@tanstack/react-query';
-import { loadSpeciesPresence } from '../services/rangeService';
+import { loadLocationPresence } from '../services/parkSpeciesService';
 import type { SpeciesPresence } from '../types/species';
 import { useCatalogQuery } from './useCatalogQuery';
 import { useSelectedLocation } from './useSelectedLocation';
@@ -8,11 +8,11 @@ import { useSelectedLocation } from './useSelectedLocation';
 export function useSpeciesPresence(
   enabled: boolean = true,
 ): UseQueryResult<SpeciesPresence | null> {
-  const coordinates = useSelectedLocation()?.coordinates;
+  const location = useSelectedLocation();
   return useCatalogQuery(
-    ['speciesPresence', coordinates],
+    ['speciesPresence', location],
     async catalog =>
-      coordinates ? loadSpeciesPresence(catalog, coordinates) : null,
+      location ? loadLocationPresence(catalog, location) : null,
     { enabled },
   );
 }

@@ -16,7 +16,7 @@ export default function IdentifyScreen({
         <LinkCard
           icon="paw"
           title="Print key"
-          subtitle="Answer in pictures: shape, toes, claws and size"
+          subtitle="Pick its shape, toes, claws and size"
           onPress={() => navigation.navigate('FootprintKey', {})}
         />
         <LinkCard

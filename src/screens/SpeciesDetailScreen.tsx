@@ -1,9 +1,10 @@
 /** Loads one species and shows its page. */
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import Button from '../components/common/Button';
 import EmptyState from '../components/common/EmptyState';
 import QueryBoundary from '../components/common/QueryBoundary';
 import SpeciesPage from '../components/species/SpeciesPage';
+import { useScreenTitle } from '../hooks/useScreenTitle';
 import { useSpeciesProfile } from '../hooks/useSpeciesProfile';
 import type { ScreenProps } from '../navigation/types';
 
@@ -13,12 +14,7 @@ export default function SpeciesDetailScreen({
 }: ScreenProps<'SpeciesDetail'>): ReactElement {
   const { speciesId, observation } = route.params;
   const profileQuery = useSpeciesProfile(speciesId);
-  const title = profileQuery.data?.commonName;
-  useEffect(() => {
-    if (title) {
-      navigation.setOptions({ title });
-    }
-  }, [navigation, title]);
+  useScreenTitle(profileQuery.data?.commonName);
 
   return (
     <QueryBoundary query={profileQuery}>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import AppText from '../components/common/AppText';
 import Button from '../components/common/Button';
+import Emblem from '../components/common/Emblem';
 import Notice from '../components/common/Notice';
 import ScrollScreen from '../components/common/ScrollScreen';
 import { useUpdateSettings } from '../hooks/useSettings';
@@ -22,6 +23,7 @@ export default function WelcomeScreen(): ReactElement {
         }
       >
         <View style={styles.brand}>
+          <Emblem size={148} />
           <AppText
             role="heading"
             variant="title"

@@ -2,6 +2,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { usePhotoInput } from '../../hooks/usePhotoInput';
 import { useScanGuard } from '../../hooks/useScanGuard';
 import { RADII, SPACING } from '../../theme/metrics';
@@ -9,9 +10,11 @@ import { createThemedStyles } from '../../theme/useTheme';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Card from '../common/Card';
+import FootprintDrawing from '../tracks/FootprintDrawing';
 
 export default function ScanPanel(): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const navigation = useAppNavigation();
   const { isScanAvailable, runScanAction } = useScanGuard();
   const { isImporting, pickPhotos } = usePhotoInput();
@@ -38,6 +41,15 @@ export default function ScanPanel(): ReactElement {
               : 'Scanning isn’t available right now. You can save a photo for later.'}
           </AppText>
         </View>
+        {!isLargeText && (
+          <FootprintDrawing
+            formKey="cougar"
+            foot="front"
+            width={84}
+            height={84}
+            isDecorative
+          />
+        )}
       </View>
       <Button
         label="Scan print"

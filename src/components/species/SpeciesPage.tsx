@@ -9,6 +9,12 @@ import DeferredContent from '../common/DeferredContent';
 import Notice from '../common/Notice';
 import ScrollScreen from '../common/ScrollScreen';
 import Section from '../common/Section';
+import RangeSection from '../map/RangeSection';
+import SoundSection from '../media/SoundSection';
+import SpeciesVideoSection from '../media/SpeciesVideoSection';
+import StatusPdfButton from '../media/StatusPdfButton';
+import WhereToSeeSection from '../parks/WhereToSeeSection';
+import TracksSection from '../tracks/TracksSection';
 import ReferenceSection from './ReferenceSection';
 import SpeciesFigures from './SpeciesFigures';
 import SpeciesHeading from './SpeciesHeading';
@@ -60,6 +66,7 @@ export default function SpeciesPage({
         <AppText>{species.description}</AppText>
       </Section>
       <DeferredContent>
+        <TracksSection species={species} observation={observation} />
         {species.trackingTips && (
           <Section
             title={
@@ -71,6 +78,7 @@ export default function SpeciesPage({
             <AppText>{species.trackingTips}</AppText>
           </Section>
         )}
+        <RangeSection species={species} />
         <Section title="Conservation status">
           {species.iucnStatus && (
             <StatusScale
@@ -78,7 +86,11 @@ export default function SpeciesPage({
               source={species.iucnSource}
             />
           )}
+          <StatusPdfButton species={species} />
         </Section>
+        <SoundSection species={species} />
+        <SpeciesVideoSection species={species} />
+        <WhereToSeeSection species={species} />
         <ReferenceSection species={species} />
       </DeferredContent>
     </ScrollScreen>

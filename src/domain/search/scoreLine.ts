@@ -1,5 +1,5 @@
 /** Scores how well one line of the index matches a phrase. */
-const MATCH_SCORES = {
+export const MATCH_SCORES = {
   wholePrimaryName: 30,
   wholeOtherName: 18,
   endOfPrimaryName: 16,

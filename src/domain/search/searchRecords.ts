@@ -2,25 +2,35 @@
 import { findTypoMatches } from './findTypoMatches';
 import { normalizeText } from './normalizeText';
 import { listQuerySpellings } from './querySpellings';
-import { createPhrasePatterns, MIN_INFIX_LENGTH, scoreLine } from './scoreLine';
+import {
+  createPhrasePatterns,
+  MATCH_SCORES,
+  MIN_INFIX_LENGTH,
+  scoreLine,
+} from './scoreLine';
 import { findRecordIndex, type SearchIndex } from './searchIndex';
 
-/** Record indexes grouped by integer score, which avoids a comparison sort. */
-type ScoreBuckets = number[][];
+interface Ranking {
+  /** Record indexes grouped by integer score, which avoids a comparison sort. */
+  buckets: number[][];
+  hasStrongMatch: boolean;
+}
 
 const PROMINENCE_WEIGHT = 3;
+const TYPO_SCORE_DIVISOR = 3;
 
 function addMatch(
-  buckets: ScoreBuckets,
+  ranking: Ranking,
   index: SearchIndex,
   recordIndex: number,
   matchScore: number,
 ): void {
-  if (matchScore > 0) {
+  if (matchScore !== MATCH_SCORES.none) {
     const score =
       matchScore + PROMINENCE_WEIGHT * Number(index.prominences[recordIndex]);
-    buckets[score] ??= [];
-    buckets[score].push(recordIndex);
+    ranking.buckets[score] ??= [];
+    ranking.buckets[score].push(recordIndex);
+    ranking.hasStrongMatch ||= matchScore >= MATCH_SCORES.wordOfPrimaryName;
   }
 }
 
@@ -35,7 +45,7 @@ function chooseScanFragment(phrase: string): string {
 }
 
 function addPhraseMatches(
-  buckets: ScoreBuckets,
+  ranking: Ranking,
   index: SearchIndex,
   phrase: string,
 ): void {
@@ -46,7 +56,7 @@ function addPhraseMatches(
   while (offset !== -1) {
     recordIndex = findRecordIndex(index, offset, recordIndex);
     addMatch(
-      buckets,
+      ranking,
       index,
       recordIndex,
       scoreLine(index.lines[recordIndex], patterns),
@@ -56,7 +66,7 @@ function addPhraseMatches(
 }
 
 function addTypoMatches(
-  buckets: ScoreBuckets,
+  ranking: Ranking,
   index: SearchIndex,
   phrase: string,
 ): void {
@@ -68,7 +78,12 @@ function addTypoMatches(
       index.lines[recordIndex],
       createPhrasePatterns(correctedPhrase),
     );
-    addMatch(buckets, index, recordIndex, matchScore);
+    addMatch(
+      ranking,
+      index,
+      recordIndex,
+      Math.ceil(matchScore / TYPO_SCORE_DIVISOR),
+    );
   }
 }
 
@@ -86,11 +101,11 @@ export function searchRecords<Item>(
     return records;
   }
   const spellings = listQuerySpellings(phrase);
-  const buckets: ScoreBuckets = [];
-  spellings.forEach(spelling => addPhraseMatches(buckets, index, spelling));
-  if (buckets.length === 0) {
-    spellings.forEach(spelling => addTypoMatches(buckets, index, spelling));
+  const ranking: Ranking = { buckets: [], hasStrongMatch: false };
+  spellings.forEach(spelling => addPhraseMatches(ranking, index, spelling));
+  if (!ranking.hasStrongMatch) {
+    spellings.forEach(spelling => addTypoMatches(ranking, index, spelling));
   }
-  const rankedIndexes = new Set(buckets.reverse().flat());
+  const rankedIndexes = new Set(ranking.buckets.reverse().flat());
   return Array.from(rankedIndexes).map(recordIndex => records[recordIndex]);
 }

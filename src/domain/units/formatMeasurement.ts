@@ -71,12 +71,16 @@ function findDisplayUnit(
   return units.find(unit => value >= unit.minValue) ?? units[0];
 }
 
-/** Drops one decimal from 10 upward, and never rounds a positive value to zero. */
+/** Drops one decimal from 10 upward, keeps three digits of a large converted value, and never rounds to zero. */
 function formatInUnit(value: number, unit: DisplayUnit): string {
   const convertedValue = value / unit.size;
   const decimals =
     convertedValue >= 10 ? Math.max(0, unit.maxDecimals - 1) : unit.maxDecimals;
-  const roundedValue = Number(convertedValue.toFixed(decimals));
+  const roundedValue = Number(
+    unit.size !== 1 && convertedValue >= 1000
+      ? convertedValue.toPrecision(3)
+      : convertedValue.toFixed(decimals),
+  );
   return formatNumber(
     roundedValue === 0 ? Number(convertedValue.toPrecision(1)) : roundedValue,
   );

@@ -11,6 +11,7 @@ describe('formatMeasurement', () => {
     [2400, 'bodyLengthCm', 'metric', '24 m'],
     [183, 'bodyLengthCm', 'imperial', '6 ft'],
     [6000, 'weightKg', 'metric', '6,000 kg'],
+    [50000, 'weightKg', 'imperial', '110,000 lb'],
     [0.077, 'weightKg', 'metric', '77 g'],
     [0.0001, 'weightKg', 'imperial', '0.004 oz'],
     [500, 'distanceKm', 'imperial', '311 mi'],
