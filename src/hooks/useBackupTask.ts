@@ -11,7 +11,7 @@ import { useAppDispatch } from '../store/hooks';
 import { backUpJournal, restoreBackup } from '../store/journal/backupThunks';
 import type { ProgressOptions } from '../types/backup';
 
-export type BackupTaskKind = 'backup' | 'restore';
+type BackupTaskKind = 'backup' | 'restore';
 
 export interface BackupTask {
   kind: BackupTaskKind;

@@ -16,7 +16,7 @@ export const MAX_PHOTO_COUNT = 6;
 export const UNIDENTIFIED_SPECIES_ID = 'unidentified';
 
 /** `<entryId>_<photoId>.jpg`. The content of a named photo never changes. */
-export const photoFileNameSchema = z
+const photoFileNameSchema = z
   .string()
   .regex(/^[0-9a-f-]{36}_[0-9a-f-]{36}\.jpg$/);
 

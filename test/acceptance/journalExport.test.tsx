@@ -16,7 +16,11 @@ const TIGER = {
 } as const;
 
 async function includeSensitiveCoordinates() {
-  await fireEventAsync(await screen.findByRole('switch'), 'valueChange', true);
+  await fireEventAsync(
+    await screen.findByLabelText(/^Include positions/),
+    'valueChange',
+    true,
+  );
 }
 
 /** Presses `buttonName` and returns the shared text followed by the shared files' content. */

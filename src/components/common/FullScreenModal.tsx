@@ -1,12 +1,10 @@
 /** A modal page with a title and a Close button. It is visible while mounted. */
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
-import { SPACING } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/useTheme';
-import AppText from './AppText';
-import IconButton from './IconButton';
+import ModalHeader from './ModalHeader';
 
 interface FullScreenModalProps {
   title: string;
@@ -32,17 +30,7 @@ export default function FullScreenModal({
       {/* A modal has its own window, whose insets differ from the screen's. */}
       <SafeAreaProvider>
         <SafeAreaView style={styles.page}>
-          <View style={styles.titleRow}>
-            <AppText
-              role="heading"
-              variant="header"
-              color="heading"
-              style={styles.title}
-            >
-              {title}
-            </AppText>
-            <IconButton icon="close" label="Close" onPress={onClose} />
-          </View>
+          <ModalHeader title={title} onClose={onClose} />
           {children}
         </SafeAreaView>
       </SafeAreaProvider>
@@ -53,13 +41,5 @@ export default function FullScreenModal({
 const useStyles = createThemedStyles(({ colors }) =>
   StyleSheet.create({
     page: { flex: 1, backgroundColor: colors.page },
-    titleRow: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      paddingLeft: SPACING.gutter,
-      paddingRight: SPACING.xs,
-      paddingVertical: SPACING.xs,
-    },
-    title: { flex: 1 },
   }),
 );

@@ -89,6 +89,7 @@ const SERVICE_CREDITS: Credit[] = [
     detail: 'The outline map. Public domain',
     url: 'https://www.naturalearthdata.com/',
   },
+  { title: 'US Census Bureau', detail: 'State boundaries. Public domain' },
   {
     title: 'Mapbox and OpenStreetMap',
     detail: 'Online maps. © Mapbox, © OpenStreetMap contributors',

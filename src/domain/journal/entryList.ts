@@ -7,7 +7,7 @@ import { normalizeText } from '../search/normalizeText';
 import { formatCount } from '../units/formatNumber';
 import { formatObservedDate } from './observedTime';
 
-export interface SpeciesEntryCount {
+interface SpeciesEntryCount {
   speciesId: string;
   speciesName: string;
   entryCount: number;

@@ -13,7 +13,7 @@ import { formatCount } from '../units/formatNumber';
 import { parseLength, type ParsedLength } from '../units/parseLength';
 import { createObservedAt } from './observedTime';
 
-export type EntryContent = Omit<JournalEntry, 'id' | 'createdAt' | 'updatedAt'>;
+type EntryContent = Omit<JournalEntry, 'id' | 'createdAt' | 'updatedAt'>;
 export type LengthFieldName = (typeof LENGTH_FIELD_NAMES)[number];
 
 const LENGTH_FIELD_NAMES = ['printLength', 'printWidth', 'stride'] as const;

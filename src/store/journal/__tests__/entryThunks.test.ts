@@ -1,21 +1,15 @@
 import {
   createTestDraft,
   createTestEntry,
-  createTestEntryWithPhotos,
 } from '../../../../test/factories/journalEntry';
-import { FakeFileSystem } from '../../../../test/fakes/FakeFileSystem';
 import {
   createFakeStorage,
   launchStore,
   readPhotoTexts,
   readStoredState,
 } from '../../../../test/support/testStore';
-import {
-  createPhotoFileName,
-  getPhotoPath,
-} from '../../../services/journalPhotoService';
+import { getPhotoPath } from '../../../services/journalPhotoService';
 import { flushStorage } from '../../storageStatusSlice';
-import { cleanUpJournalFiles } from '../cleanUpJournalFiles';
 import {
   deleteEntry,
   discardDraft,
@@ -24,38 +18,11 @@ import {
   updateDraft,
 } from '../entryThunks';
 import { selectJournalDrafts, selectJournalEntries } from '../journalSelectors';
-
-async function launchWithStoredEntry() {
-  const fileSystem = new FakeFileSystem();
-  const entry = createTestEntryWithPhotos(fileSystem, ['first', 'second']);
-  const storage = createFakeStorage({ journalEntries: [entry] }, fileSystem);
-  return { entry, storage, fileSystem, store: await launchStore(storage) };
-}
-
-/** The draft has two photos of five bytes each, both still in the cache directory. */
-async function launchWithNewDraft() {
-  const storage = createFakeStorage();
-  const { fileSystem } = storage;
-  const entry = createTestEntry();
-  const sourcePaths: Record<string, string> = {};
-  for (const content of ['11111', '22222']) {
-    const path = `${fileSystem.cacheDirectory}/${content}.jpg`;
-    fileSystem.writeFile(path, content);
-    sourcePaths[createPhotoFileName(entry.id)] = path;
-  }
-  const draft = createTestDraft(entry, { photoUris: Object.keys(sourcePaths) });
-  return {
-    draft,
-    sourcePaths,
-    storage,
-    fileSystem,
-    store: await launchStore(storage),
-  };
-}
-
-function listDocumentPaths(fileSystem: FakeFileSystem) {
-  return fileSystem.listPaths(fileSystem.documentDirectory);
-}
+import {
+  launchWithNewDraft,
+  launchWithStoredEntry,
+  listDocumentPaths,
+} from './journalStores';
 
 describe('saveEntry', () => {
   it('stores photo copies that outlive the cache directory', async () => {
@@ -237,40 +204,5 @@ describe('discardDraft', () => {
     await store.dispatch(storeDraftPhotos(sourcePaths));
     await store.dispatch(discardDraft(draft.entryId));
     expect(listDocumentPaths(fileSystem)).toEqual([]);
-  });
-});
-
-describe('cleanUpJournalFiles', () => {
-  it('deletes only orphaned files', async () => {
-    const { fileSystem, store } = await launchWithStoredEntry();
-    const expectedPaths = listDocumentPaths(fileSystem);
-    createTestEntryWithPhotos(fileSystem, ['orphan']);
-    await store.dispatch(cleanUpJournalFiles());
-    expect(listDocumentPaths(fileSystem)).toEqual(expectedPaths);
-  });
-
-  it('deletes nothing after a failed load', async () => {
-    const { storage, fileSystem } = await launchWithStoredEntry();
-    storage.keyValueStorage.injectFailure('getMany');
-    const store = await launchStore(storage);
-    await store.dispatch(cleanUpJournalFiles());
-    expect(listDocumentPaths(fileSystem)).toHaveLength(2);
-  });
-
-  it('keeps the photos of a quarantined entry', async () => {
-    const { entry, storage, fileSystem } = await launchWithStoredEntry();
-    storage.keyValueStorage.values.set(`journal/${entry.id}`, '{"vers');
-    const store = await launchStore(storage);
-    await store.dispatch(cleanUpJournalFiles());
-    expect(listDocumentPaths(fileSystem)).toHaveLength(2);
-  });
-
-  it('drops draft photos that were never copied', async () => {
-    const { draft, store } = await launchWithNewDraft();
-    store.dispatch(updateDraft(draft));
-    await store.dispatch(cleanUpJournalFiles());
-    expect(selectJournalDrafts(store.getState())[0].values.photoUris).toEqual(
-      [],
-    );
   });
 });

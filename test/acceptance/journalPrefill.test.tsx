@@ -1,0 +1,131 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  enterText,
+  openStoredEntry,
+  readStoredEntries,
+  submitEntryForm,
+} from '../support/journalActions';
+import {
+  createTestDevice,
+  mockHttp,
+  pressButton,
+  renderRoute,
+} from '../support/renderApp';
+
+describe('a new entry from a measured gallery photo of an earlier date', () => {
+  const capturedAt = '2025-03-03T08:00:00+01:00';
+
+  async function openPrefilledEditor() {
+    const device = createTestDevice();
+    const photo = {
+      path: '/gallery/photo.jpg',
+      width: 800,
+      height: 600,
+      origin: 'gallery',
+      capturedAt,
+    };
+    device.fileSystem.writeFile(photo.path, 'photo content');
+    const observation = {
+      source: 'ruler',
+      photo,
+      printLengthMm: 55,
+      printWidthMm: 42,
+    };
+    await renderRoute(
+      'JournalEditor',
+      { speciesId: 'vulpes-vulpes', observation },
+      device,
+    );
+    await screen.findByRole('button', { name: 'Open photo 1' });
+    return device;
+  }
+
+  it('stores the species, the measurements and the photo', async () => {
+    const device = await openPrefilledEditor();
+    await submitEntryForm();
+    expect(await readStoredEntries(device)).toMatchObject([
+      {
+        speciesId: 'vulpes-vulpes',
+        source: 'ruler',
+        printLengthMm: 55,
+        printWidthMm: 42,
+        photoUris: [expect.any(String)],
+      },
+    ]);
+  });
+
+  it('applies the date of the photo when it is accepted', async () => {
+    const device = await openPrefilledEditor();
+    await pressButton('Use the photo’s date');
+    await submitEntryForm();
+    expect(await readStoredEntries(device)).toMatchObject([
+      { observedAt: capturedAt },
+    ]);
+  });
+
+  it('does not attach the current position', async () => {
+    const device = await openPrefilledEditor();
+    await submitEntryForm();
+    expect(await readStoredEntries(device)).toMatchObject([
+      { lat: null, lon: null },
+    ]);
+  });
+});
+
+it('prompts before discarding a measurement that has no photo', async () => {
+  const device = await renderRoute('JournalEditor', {
+    observation: { source: 'ruler', printLengthMm: 55 },
+  });
+  await screen.findByDisplayValue('55');
+  await pressButton('Cancel');
+  await waitFor(() =>
+    expect(device.dialog.requestConfirmation).toHaveBeenCalled(),
+  );
+});
+
+describe('identifying the photo of an existing entry', () => {
+  const overrides = {
+    speciesId: 'unidentified',
+    speciesName: 'Unidentified animal',
+    scientificName: null,
+    lat: 40,
+    lon: -105,
+  };
+
+  async function identifyAfterEditing() {
+    mockHttp.onPost().reply(200, [
+      {
+        scientificName: 'Canis latrans',
+        name: 'Coyote',
+        confidence: 0.9,
+        reason: 'Oval print',
+      },
+    ]);
+    const device = await openStoredEntry(overrides);
+    await enterText('Note', 'Typed before the scan');
+    await pressButton('Open photo 1');
+    await pressButton('Identify');
+    await pressButton('Print');
+    await pressButton('Save to journal: Coyote');
+    await submitEntryForm();
+    return readStoredEntries(device);
+  }
+
+  it('updates the species of that entry', async () => {
+    expect(await identifyAfterEditing()).toMatchObject([
+      { speciesId: 'canis-latrans' },
+    ]);
+  });
+
+  it('keeps its time, position, photo and unsaved text', async () => {
+    expect(await identifyAfterEditing()).toMatchObject([
+      {
+        observedAt: '2025-04-10T23:30:00-05:00',
+        lat: 40,
+        lon: -105,
+        photoUris: [expect.any(String)],
+        text: 'Typed before the scan',
+      },
+    ]);
+  });
+});
