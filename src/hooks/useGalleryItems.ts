@@ -2,13 +2,16 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import {
+  createCatalogPhotoItems,
   createDrawingItems,
   createJournalPhotoItems,
   restrictGalleryItems,
   type GalleryItem,
 } from '../domain/tracks/gallery';
+import { loadFootprintPhotos } from '../services/catalogPhotoService';
 import { useAppSelector } from '../store/hooks';
 import { selectJournalEntries } from '../store/journal/journalSelectors';
+import { useCatalogQuery } from './useCatalogQuery';
 import { useFootprintCandidates } from './useFootprintCandidates';
 import { useSpeciesIndex } from './useSpeciesIndex';
 import { useSpeciesPresence } from './useSpeciesPresence';
@@ -23,6 +26,7 @@ export function useGalleryItems(speciesIds?: readonly string[]): GalleryItems {
   const candidatesQuery = useFootprintCandidates();
   const presenceQuery = useSpeciesPresence();
   const speciesById = useSpeciesIndex().data?.speciesById;
+  const photos = useCatalogQuery(['footprintPhotos'], loadFootprintPhotos).data;
   const entries = useAppSelector(selectJournalEntries);
   const candidates = candidatesQuery.data;
   const presence = speciesIds ? null : presenceQuery.data ?? null;
@@ -34,9 +38,10 @@ export function useGalleryItems(speciesIds?: readonly string[]): GalleryItems {
     const allItems = [
       ...createJournalPhotoItems(entries, speciesById),
       ...createDrawingItems(candidates, presence),
+      ...createCatalogPhotoItems(photos ?? [], speciesById),
     ];
     return speciesIds ? restrictGalleryItems(allItems, speciesIds) : allItems;
-  }, [candidates, entries, presence, speciesById, speciesIds]);
+  }, [candidates, entries, photos, presence, speciesById, speciesIds]);
 
   return {
     items,

@@ -6,6 +6,7 @@ import DeferredContent from '../common/DeferredContent';
 import QueryBoundary from '../common/QueryBoundary';
 import ScrollScreen from '../common/ScrollScreen';
 import VideoSection from '../media/VideoSection';
+import PhotoSection from '../photos/PhotoSection';
 import ContactSection from './ContactSection';
 import ForecastSection from './ForecastSection';
 import ParkActions from './ParkActions';
@@ -30,6 +31,7 @@ export default function ParkPage({ park }: ParkPageProps): ReactElement {
           )}
         </QueryBoundary>
         <ForecastSection park={park} />
+        <PhotoSection subjectKey={`park/${park.id}`} subjectName={park.name} />
         {park.videos.length > 0 && (
           <VideoSection
             videos={park.videos}

@@ -1,24 +1,23 @@
 /** The full-width picture at the top of a species page. */
 import type { ReactElement } from 'react';
-import { useContentWidth } from '../../hooks/useContentWidth';
 import type { SpeciesSummary } from '../../types/species';
-import SpeciesImage from './SpeciesImage';
+import PhotoHero from '../photos/PhotoHero';
+import PlaceholderImage from './PlaceholderImage';
 
 interface SpeciesHeroProps {
   species: SpeciesSummary;
 }
 
-const HERO_ASPECT_RATIO = 16 / 9;
-
 export default function SpeciesHero({
   species,
 }: SpeciesHeroProps): ReactElement {
-  const { outerWidth } = useContentWidth();
   return (
-    <SpeciesImage
-      species={species}
-      width={outerWidth}
-      height={Math.round(outerWidth / HERO_ASPECT_RATIO)}
+    <PhotoHero
+      subjectKey={`species/${species.id}`}
+      subjectName={species.commonName}
+      renderPlaceholder={size => (
+        <PlaceholderImage species={species} {...size} />
+      )}
     />
   );
 }

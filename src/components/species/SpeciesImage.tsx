@@ -1,6 +1,7 @@
-/** A species' picture. */
+/** A species' thumbnail photo, or its placeholder image. */
 import type { ReactElement } from 'react';
 import type { SpeciesSummary } from '../../types/species';
+import ThumbnailImage from '../photos/ThumbnailImage';
 import PlaceholderImage from './PlaceholderImage';
 
 interface SpeciesImageProps {
@@ -9,6 +10,15 @@ interface SpeciesImageProps {
   height: number;
 }
 
-export default function SpeciesImage(props: SpeciesImageProps): ReactElement {
-  return <PlaceholderImage {...props} />;
+export default function SpeciesImage({
+  species,
+  ...size
+}: SpeciesImageProps): ReactElement {
+  return (
+    <ThumbnailImage
+      thumbnailKey={`species/${species.id}`}
+      placeholder={<PlaceholderImage species={species} {...size} />}
+      {...size}
+    />
+  );
 }

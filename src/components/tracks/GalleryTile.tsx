@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { useDevice } from '../../context/DependencyContext';
 import { UNIDENTIFIED_SPECIES } from '../../domain/journal/entrySpecies';
+import { formatPhotoCredit } from '../../domain/photos/catalogPhotos';
 import { formatDimension } from '../../domain/tracks/footprintLabels';
 import {
   calculateTypicalDimensions,
@@ -15,7 +16,10 @@ import { RADII, SPACING } from '../../theme/metrics';
 import { FONTS } from '../../theme/typography';
 import { createThemedStyles } from '../../theme/useTheme';
 import AppText from '../common/AppText';
+import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
+import RemotePhoto from '../photos/RemotePhoto';
+import ThumbnailImage from '../photos/ThumbnailImage';
 import FootprintDrawing from './FootprintDrawing';
 
 interface GalleryTileProps {
@@ -49,6 +53,26 @@ function GalleryTile({ item, width, onPress }: GalleryTileProps): ReactElement {
         caption: 'Your photo',
       };
     }
+    if (item.kind === 'catalogPhoto') {
+      return {
+        picture: (
+          <>
+            <ThumbnailImage
+              thumbnailKey={item.photo.imageKey}
+              width={width}
+              height={width}
+              placeholder={<Icon name="image-outline" color="secondaryText" />}
+            />
+            <RemotePhoto
+              photo={item.photo}
+              subjectName={name}
+              frameAspectRatio={1}
+            />
+          </>
+        ),
+        caption: formatPhotoCredit(item.photo),
+      };
+    }
     const foot = findLargerFoot(item.record);
     const drawingSize = width - 2 * DRAWING_INSET;
     return {
@@ -69,6 +93,7 @@ function GalleryTile({ item, width, onPress }: GalleryTileProps): ReactElement {
   const { picture, caption } = getContent();
   return (
     <Touchable
+      role="button"
       aria-label={`${name}, ${caption}`}
       onPress={() => onPress(item)}
       style={[styles.tile, { width }]}

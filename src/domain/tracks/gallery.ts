@@ -8,6 +8,7 @@ import {
   UNIDENTIFIED_SPECIES_ID,
   type JournalEntry,
 } from '../../types/journal';
+import type { FootprintPhoto } from '../../types/photo';
 import type {
   SpeciesIndex,
   SpeciesPresence,
@@ -20,6 +21,7 @@ import { moveOutOfRangeLast } from './similarSpecies';
 /** `species` is null for a journal photo of an unidentified animal. */
 export type GalleryItem = { key: string } & (
   | { kind: 'drawing'; species: SpeciesSummary; record: FootprintRecord }
+  | { kind: 'catalogPhoto'; species: SpeciesSummary; photo: FootprintPhoto }
   | {
       kind: 'journalPhoto';
       species: SpeciesSummary | null;
@@ -68,6 +70,17 @@ export function createDrawingItems(
   return moveOutOfRangeLast(sortByShape(candidates), presence).map(
     candidate => ({ kind: 'drawing', key: candidate.species.id, ...candidate }),
   );
+}
+
+export function createCatalogPhotoItems(
+  photos: readonly FootprintPhoto[],
+  speciesById: SpeciesIndex['speciesById'],
+): GalleryItem[] {
+  return photos.flatMap(photo => {
+    const species = speciesById.get(photo.speciesId);
+    const key = `${photo.speciesId}/${photo.imageKey}`;
+    return species ? { kind: 'catalogPhoto', key, species, photo } : [];
+  });
 }
 
 /** Omits the entries of animals that leave no footprint. */
