@@ -1,7 +1,7 @@
 /** Injects the browser adapters and the preview's service URLs into App. */
 import type { ReactElement } from 'react';
 import { Dimensions } from 'react-native';
-import { version } from '../../package.json';
+import { version } from '../../app.json';
 import App from '../../src/App';
 import { OPEN_METEO_URL, XENO_CANTO_URL } from '../../src/config/serviceUrls';
 import type { AppConfig } from '../../src/types/config';

@@ -1,6 +1,6 @@
 /** Renders the real app under Jest, with fake device adapters and a mock HTTP adapter. */
 import { NavigationContainer } from '@react-navigation/native';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEventAsync, render, screen } from '@testing-library/react-native';
 import MockAdapter from 'axios-mock-adapter';
 import { Linking } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -84,7 +84,9 @@ export async function renderRoute(
 }
 
 export async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  await fireEventAsync.press(
+    await screen.findByRole(role, { name, disabled: false }),
+  );
 }
 
 export function pressButton(name) {

@@ -1,4 +1,5 @@
 /** GeolocationAdapter over the panel's position or the browser's geolocation. */
+import { convertPositionErrorCode } from '../../../src/domain/geography/positionError';
 import type {
   GeolocationAdapter,
   GeolocationResult,
@@ -6,11 +7,6 @@ import type {
 import { readPreviewSettings } from '../previewSettings';
 
 const TIMEOUT_MS = 10000;
-const STATUS_BY_ERROR_CODE = {
-  1: 'denied',
-  2: 'unavailable',
-  3: 'timeout',
-} as const;
 
 function requestBrowserPosition(): Promise<GeolocationResult> {
   return new Promise(resolve => {
@@ -20,8 +16,7 @@ function requestBrowserPosition(): Promise<GeolocationResult> {
           status: 'located',
           coordinates: { lat: coords.latitude, lon: coords.longitude },
         }),
-      ({ code }) =>
-        resolve({ status: STATUS_BY_ERROR_CODE[code as 1 | 2 | 3] }),
+      ({ code }) => resolve(convertPositionErrorCode(code)),
       { timeout: TIMEOUT_MS },
     );
   });

@@ -12,8 +12,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_COLUMN, RADII, SPACING } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/useTheme';
-import AppText from './AppText';
-import IconButton from './IconButton';
+import ModalHeader from './ModalHeader';
 
 interface BottomSheetProps {
   title: string;
@@ -51,17 +50,7 @@ export default function BottomSheet({
           style={styles.dismissArea}
         />
         <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
-          <View style={styles.titleRow}>
-            <AppText
-              role="heading"
-              variant="header"
-              color="heading"
-              style={styles.title}
-            >
-              {title}
-            </AppText>
-            <IconButton icon="close" label="Close" onPress={onClose} />
-          </View>
+          <ModalHeader title={title} onClose={onClose} />
           <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
@@ -86,14 +75,6 @@ const useStyles = createThemedStyles(({ colors }) =>
       borderTopRightRadius: RADII.large,
       backgroundColor: colors.raised,
     },
-    titleRow: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      paddingLeft: SPACING.gutter,
-      paddingRight: SPACING.xs,
-      paddingTop: SPACING.sm,
-    },
-    title: { flex: 1 },
     content: {
       gap: SPACING.cardGap,
       paddingHorizontal: SPACING.gutter,

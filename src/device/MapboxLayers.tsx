@@ -1,0 +1,115 @@
+/** The range, marker and position layers of the Mapbox map. */
+import { CircleLayer, FillLayer, LineLayer, ShapeSource } from '@rnmapbox/maps';
+import type { Feature, FeatureCollection, Point } from 'geojson';
+import { useMemo, type ReactElement } from 'react';
+import { extractRangeOutline } from '../domain/map/rangeOutline';
+import {
+  LIGHT_MAP_COLORS,
+  MAP_SIZES,
+  RANGE_FILL_OPACITY,
+} from '../theme/mapColors';
+import type { MapContent } from '../types/deviceViews';
+import type { Coordinates } from '../types/geography';
+
+function createPointFeature(
+  { lat, lon }: Coordinates,
+  color: string,
+  radius: number,
+  markerId?: string,
+): Feature<Point> {
+  return {
+    type: 'Feature',
+    geometry: { type: 'Point', coordinates: [lon, lat] },
+    properties: { color, radius, markerId },
+  };
+}
+
+/** The position is our own point: Mapbox's location component would start its location tracking. */
+export default function MapboxLayers({
+  rangeGeometry,
+  markers,
+  selectedMarkerId,
+  userCoordinates,
+  onMarkerPress,
+}: MapContent): ReactElement {
+  const rangeLayers = useMemo(
+    () =>
+      rangeGeometry && (
+        <>
+          <ShapeSource id="range" shape={rangeGeometry}>
+            <FillLayer id="range-fill" style={LAYER_STYLES.rangeFill} />
+          </ShapeSource>
+          <ShapeSource
+            id="range-outline"
+            shape={extractRangeOutline(rangeGeometry)}
+          >
+            <LineLayer id="range-line" style={LAYER_STYLES.rangeLine} />
+          </ShapeSource>
+        </>
+      ),
+    [rangeGeometry],
+  );
+
+  const points = useMemo((): FeatureCollection<Point> => {
+    const features = (markers ?? []).map(({ id, coordinates }) =>
+      id === selectedMarkerId
+        ? createPointFeature(
+            coordinates,
+            LIGHT_MAP_COLORS.selectedMarker,
+            MAP_SIZES.selectedMarkerRadius,
+            id,
+          )
+        : createPointFeature(
+            coordinates,
+            LIGHT_MAP_COLORS.marker,
+            MAP_SIZES.markerRadius,
+            id,
+          ),
+    );
+    if (userCoordinates) {
+      features.push(
+        createPointFeature(
+          userCoordinates,
+          LIGHT_MAP_COLORS.userPosition,
+          MAP_SIZES.userPositionRadius,
+        ),
+      );
+    }
+    return { type: 'FeatureCollection', features };
+  }, [markers, selectedMarkerId, userCoordinates]);
+
+  function handlePointPress({ features }: { features: Feature[] }): void {
+    const markerId = features
+      .map(feature => feature.properties?.markerId)
+      .find(Boolean);
+    if (markerId) {
+      onMarkerPress?.(markerId);
+    }
+  }
+
+  return (
+    <>
+      {rangeLayers}
+      <ShapeSource id="points" shape={points} onPress={handlePointPress}>
+        <CircleLayer id="point-circles" style={LAYER_STYLES.point} />
+      </ShapeSource>
+    </>
+  );
+}
+
+const LAYER_STYLES = {
+  rangeFill: {
+    fillColor: LIGHT_MAP_COLORS.range,
+    fillOpacity: RANGE_FILL_OPACITY,
+  },
+  rangeLine: {
+    lineColor: LIGHT_MAP_COLORS.rangeOutline,
+    lineWidth: MAP_SIZES.rangeOutlineWidth,
+  },
+  point: {
+    circleColor: ['get', 'color'],
+    circleRadius: ['get', 'radius'],
+    circleStrokeColor: LIGHT_MAP_COLORS.markerStroke,
+    circleStrokeWidth: MAP_SIZES.markerStrokeWidth,
+  },
+} as const;

@@ -1,0 +1,43 @@
+/** DocumentPickerAdapter over the system's file picker. */
+import {
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+  types,
+} from '@react-native-documents/picker';
+import type { DocumentPickerAdapter } from '../types/device';
+import { convertUriToPath } from './fileUri';
+
+async function pickZipUri(): Promise<string | null> {
+  try {
+    const [{ uri }] = await pick({ type: [types.zip] });
+    return uri;
+  } catch (error) {
+    if (
+      isErrorWithCode(error) &&
+      error.code === errorCodes.OPERATION_CANCELED
+    ) {
+      return null;
+    }
+    throw error;
+  }
+}
+
+export const nativeDocumentPicker: DocumentPickerAdapter = {
+  async pickZipFile() {
+    const uri = await pickZipUri();
+    if (uri === null) {
+      return null;
+    }
+    // An Android content URI cannot be read by byte range.
+    const [copy] = await keepLocalCopy({
+      files: [{ uri, fileName: 'backup.zip' }],
+      destination: 'cachesDirectory',
+    });
+    if (copy.status === 'error') {
+      throw new Error(`copying the picked file failed: ${copy.copyError}`);
+    }
+    return convertUriToPath(copy.localUri);
+  },
+};

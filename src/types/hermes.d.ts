@@ -1,0 +1,2 @@
+/** Globals that Hermes provides and React Native's types omit. */
+declare function atob(base64Text: string): string;
