@@ -117,6 +117,15 @@ describe('Nearby parks', () => {
     expect(await screen.findByText(/parks within 311 mi$/)).toBeOnTheScreen();
   });
 
+  it('opens a full-screen map that pans and zooms', async () => {
+    await renderNearbyAt({ lat: 40, lon: -105 });
+    await pressButton('Open full-screen map');
+    const maps = await screen.findAllByLabelText('Tile map', {
+      includeHiddenElements: true,
+    });
+    expect(maps.map(map => map.props.isInteractive)).toEqual([false, true]);
+  });
+
   it('shows an information panel for a pressed marker', async () => {
     await renderNearbyAt({ lat: 40, lon: -105 });
     fireEvent(

@@ -53,19 +53,20 @@ export default function NearbyMap({
   const selection = nearbyParks.find(({ park }) => park.id === selectedParkId);
   return (
     <>
-      <MapPanel
-        accessibilityLabel={`Map of ${formatCount(
-          markers.length,
-          'nearby park',
-        )}`}
-        bounds={bounds}
-        markers={markers}
-        selectedMarkerId={selection?.park.id ?? centerParkId}
-        userCoordinates={userCoordinates}
-        isInteractive={isFullScreen}
-        isFullScreen={isFullScreen}
-        onMarkerPress={setSelectedParkId}
-      >
+      <View>
+        <MapPanel
+          accessibilityLabel={`Map of ${formatCount(
+            markers.length,
+            'nearby park',
+          )}`}
+          bounds={bounds}
+          markers={markers}
+          selectedMarkerId={selection?.park.id ?? centerParkId}
+          userCoordinates={userCoordinates}
+          isInteractive={isFullScreen}
+          isFullScreen={isFullScreen}
+          onMarkerPress={setSelectedParkId}
+        />
         {!isFullScreen && (
           <MapButton
             icon="arrow-expand"
@@ -76,7 +77,7 @@ export default function NearbyMap({
             }
           />
         )}
-      </MapPanel>
+      </View>
       {selection && (
         <View style={isFullScreen && styles.floatingPanel}>
           <MarkerInfoPanel

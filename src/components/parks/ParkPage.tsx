@@ -31,6 +31,7 @@ export default function ParkPage({ park }: ParkPageProps): ReactElement {
           )}
         </QueryBoundary>
         <ForecastSection park={park} />
+        <ContactSection park={park} />
         <PhotoSection subjectKey={`park/${park.id}`} subjectName={park.name} />
         {park.videos.length > 0 && (
           <VideoSection
@@ -38,7 +39,6 @@ export default function ParkPage({ park }: ParkPageProps): ReactElement {
             searchText={`${park.name} wildlife`}
           />
         )}
-        <ContactSection park={park} />
       </DeferredContent>
     </ScrollScreen>
   );
