@@ -17,6 +17,7 @@ import { readTextFile } from './content/readTextFile';
 import { buildDrawingChunks } from './drawings/buildDrawingChunks';
 import { buildMediaChunks } from './media/buildMediaChunks';
 import { buildParkChunks } from './parks/buildParkChunks';
+import { buildPhotoChunks } from './photos/buildPhotoChunks';
 import { buildRangeChunks } from './ranges/buildRangeChunks';
 import { buildSearchChunks } from './search/buildSearchChunks';
 import { serializeChunks } from './serializeChunks';
@@ -50,6 +51,7 @@ const CHUNK_BUILDERS: ContentLoader<ChunkMap>[] = [
   buildParkChunks,
   buildTownChunks,
   buildMediaChunks,
+  buildPhotoChunks,
 ];
 
 export function buildCatalog(source: ContentSource): SerializedCatalog {

@@ -1,5 +1,6 @@
 /** Loads data from the active catalog, and again when the catalog is replaced. */
 import {
+  hashKey,
   useQuery,
   type QueryKey,
   type UseQueryResult,
@@ -18,8 +19,14 @@ export function useCatalogQuery<Data>(
 ): UseQueryResult<Data> {
   const catalog = useCatalog();
   return useQuery({
-    queryKey: ['catalog', catalog.version, ...queryKey],
+    queryKey: ['catalog', catalog.version, queryKey],
     queryFn: () => loadData(catalog),
     enabled,
+    // While a replaced catalog loads, the previous data keeps screens mounted and scrolled.
+    placeholderData: (previousData, previousQuery) =>
+      enabled &&
+      hashKey(previousQuery?.queryKey[2] as QueryKey) === hashKey(queryKey)
+        ? previousData
+        : undefined,
   });
 }

@@ -2,6 +2,7 @@
 import { useMemo } from 'react';
 import { searchRecords } from '../domain/search/searchRecords';
 import { loadSpeciesSearchIndex } from '../services/searchService';
+import { loadSpeciesIndex } from '../services/speciesService';
 import type { SpeciesSummary } from '../types/species';
 import { useCatalogQuery } from './useCatalogQuery';
 import { useSpeciesIndex } from './useSpeciesIndex';
@@ -10,15 +11,19 @@ export function useSpeciesSearch(
   query: string,
   enabled: boolean = true,
 ): readonly SpeciesSummary[] | undefined {
-  const species = useSpeciesIndex(enabled).data?.species;
+  const isIndexLoaded = useSpeciesIndex(enabled).isSuccess;
   // Loading the two chunks in separate tasks keeps the JavaScript thread responsive.
-  const searchIndex = useCatalogQuery(
+  // The search index refers to list positions, so both must come from the same catalog.
+  const { data } = useCatalogQuery(
     ['speciesSearchIndex'],
-    loadSpeciesSearchIndex,
-    { enabled: species !== undefined },
-  ).data;
+    async catalog => ({
+      species: (await loadSpeciesIndex(catalog)).species,
+      searchIndex: await loadSpeciesSearchIndex(catalog),
+    }),
+    { enabled: isIndexLoaded },
+  );
   return useMemo(
-    () => species && searchIndex && searchRecords(species, searchIndex, query),
-    [species, searchIndex, query],
+    () => data && searchRecords(data.species, data.searchIndex, query),
+    [data, query],
   );
 }

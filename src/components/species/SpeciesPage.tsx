@@ -14,6 +14,7 @@ import SoundSection from '../media/SoundSection';
 import SpeciesVideoSection from '../media/SpeciesVideoSection';
 import StatusPdfButton from '../media/StatusPdfButton';
 import WhereToSeeSection from '../parks/WhereToSeeSection';
+import PhotoSection from '../photos/PhotoSection';
 import TracksSection from '../tracks/TracksSection';
 import ReferenceSection from './ReferenceSection';
 import SpeciesFigures from './SpeciesFigures';
@@ -88,6 +89,10 @@ export default function SpeciesPage({
           )}
           <StatusPdfButton species={species} />
         </Section>
+        <PhotoSection
+          subjectKey={`species/${speciesId}`}
+          subjectName={species.commonName}
+        />
         <SoundSection species={species} />
         <SpeciesVideoSection species={species} />
         <WhereToSeeSection species={species} />
