@@ -2,6 +2,7 @@
 import type { ReactElement } from 'react';
 import { useCatalog } from '../../context/CatalogContext';
 import { useConfig } from '../../context/DependencyContext';
+import { formatCatalogVersion } from '../../domain/catalog/catalogVersion';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import ActionRow from '../common/ActionRow';
 import Section from '../common/Section';
@@ -32,7 +33,9 @@ export default function AboutSection(): ReactElement {
         />
         <TextRow
           title="Versions"
-          detail={`Pugmark ${appVersion} · Catalog ${catalog.version}`}
+          detail={`Pugmark ${appVersion} · Catalog ${formatCatalogVersion(
+            catalog.version,
+          )}`}
         />
       </RowGroup>
     </Section>
