@@ -26,6 +26,7 @@ export default function ComparisonBar({
   return (
     <View style={!isLargeText && styles.row}>
       <Touchable
+        role="button"
         aria-label={`${title}: ${names}. Show matches`}
         onPress={onShowMatches}
         style={!isLargeText && styles.summary}

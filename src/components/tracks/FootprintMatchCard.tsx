@@ -54,6 +54,7 @@ export default function FootprintMatchCard({
     <Card style={styles.card}>
       <View style={!isLargeText && styles.row}>
         <Touchable
+          role="button"
           aria-label={spokenTexts.filter(Boolean).join('. ')}
           onPress={() => onPress(match)}
           style={!isLargeText && [styles.row, styles.fill]}

@@ -18,6 +18,7 @@ export default function ObservationPhotoPanel({
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <Touchable
+      role="button"
       aria-label="Your photo"
       aria-expanded={isExpanded}
       onPress={() => setIsExpanded(!isExpanded)}

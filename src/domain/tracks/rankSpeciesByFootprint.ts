@@ -5,7 +5,11 @@ import type {
   FootprintMatch,
   FootprintQuery,
 } from '../../types/footprint';
-import type { PresenceLevel, SpeciesPresence } from '../../types/species';
+import type {
+  PresenceLevel,
+  SpeciesPresence,
+  SpeciesSummary,
+} from '../../types/species';
 import { compareFoot, type FootFit } from './compareFoot';
 
 export interface FootprintRankingOptions {
@@ -57,13 +61,27 @@ function findBestFoot(
     .reduce((best, fit) => (fit.likelihood > best.likelihood ? fit : best));
 }
 
+/** `presence` has domestic species in range everywhere; this limits them to their continents. */
+function getPresenceLevel(
+  species: SpeciesSummary,
+  presence: SpeciesPresence,
+): PresenceLevel {
+  const { isDomestic, continents } = species;
+  if (isDomestic && continents.length > 0 && presence.continent !== null) {
+    return continents.includes(presence.continent) ? 'inRange' : 'outOfRange';
+  }
+  return presence.getLevel(species);
+}
+
 function weighCandidate(
   candidate: FootprintCandidate,
   query: FootprintQuery,
   { presence, priorConfidences }: FootprintRankingOptions,
 ): WeightedCandidate {
   const fit = findBestFoot(candidate, query);
-  const presenceLevel = presence?.getLevel(candidate.species) ?? null;
+  const presenceLevel = presence
+    ? getPresenceLevel(candidate.species, presence)
+    : null;
   const presenceWeight = presenceLevel ? PRESENCE_WEIGHTS[presenceLevel] : 1;
   const abundanceWeight = ABUNDANCE_WEIGHTS[candidate.record.abundance];
   const prior = priorConfidences?.get(candidate.species.id) ?? abundanceWeight;

@@ -186,6 +186,17 @@ describe('rankSpeciesByFootprint', () => {
     );
   });
 
+  it('reports a domestic species outside its continents as a range mismatch', () => {
+    const dromedary = {
+      ...fox,
+      species: { ...fox.species, isDomestic: true, continents: ['Africa'] },
+    };
+    const presence = createPresence({ fox: 'inRange' });
+    expect(
+      rankCandidates([dromedary], {}, { presence })[0].mismatchedTraits,
+    ).toEqual(['range']);
+  });
+
   it('returns at most maxResults matches', () => {
     expect(rankIds([fox, wolf, cat], {}, { maxResults: 2 })).toHaveLength(2);
   });
