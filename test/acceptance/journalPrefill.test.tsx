@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { createTestEntry } from '../factories/journalEntry';
 import {
   enterText,
   openStoredEntry,
@@ -128,4 +129,24 @@ describe('identifying the photo of an existing entry', () => {
       },
     ]);
   });
+});
+
+it('changes only the measurement of an existing entry after the ruler', async () => {
+  const entry = createTestEntry({ lat: 40, lon: -105 });
+  const device = createTestDevice({ journalEntries: [entry] });
+  const observation = {
+    source: 'ruler',
+    journalEntryId: entry.id,
+    printLengthMm: 55,
+  };
+  await renderRoute(
+    'JournalEditor',
+    { speciesId: 'unidentified', observation },
+    device,
+  );
+  await screen.findByDisplayValue('55');
+  await submitEntryForm();
+  expect(await readStoredEntries(device)).toEqual([
+    { ...entry, printLengthMm: 55, updatedAt: expect.any(String) },
+  ]);
 });
