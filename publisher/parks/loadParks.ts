@@ -21,7 +21,7 @@ import {
   surveyRowSchema,
 } from './parkRowSchemas';
 
-export interface ParkRecord extends Park {
+interface ParkRecord extends Park {
   /** The park's name, then its other names and its country's names. */
   searchNames: string[];
 }

@@ -114,6 +114,12 @@ test.describe('Nearby parks without Mapbox', () => {
     ).toHaveAccessibleName(/^Rocky Mountain National Park/);
   });
 
+  test('opens the map full screen', async ({ app, page }) => {
+    await app.pressButton('Open full-screen map');
+    await page.getByRole('heading', { name: 'Map', exact: true }).waitFor();
+    await expect(page.getByRole('img', { name: /^Map of/ })).toBeVisible();
+  });
+
   test('shows an information panel for a marker on the outline map', async ({
     page,
   }) => {

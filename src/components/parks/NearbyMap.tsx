@@ -53,7 +53,7 @@ export default function NearbyMap({
   const selection = nearbyParks.find(({ park }) => park.id === selectedParkId);
   return (
     <>
-      <View>
+      <View style={isFullScreen && styles.fullScreenMap}>
         <MapPanel
           accessibilityLabel={`Map of ${formatCount(
             markers.length,
@@ -92,6 +92,7 @@ export default function NearbyMap({
 }
 
 const styles = StyleSheet.create({
+  fullScreenMap: { flex: 1 },
   expandButton: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
   floatingPanel: {
     ...CONTENT_COLUMN,

@@ -12,7 +12,7 @@ export type WeatherCategory =
   | 'thunderstorm'
   | 'unknown';
 
-export interface WeatherCondition {
+interface WeatherCondition {
   category: WeatherCategory;
   label: string | null;
 }

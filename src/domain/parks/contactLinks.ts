@@ -3,7 +3,7 @@ import type { ParkDetails } from '../../types/park';
 
 export type ContactKind = 'website' | 'phone' | 'email' | 'wikipedia';
 
-export interface ContactLink {
+interface ContactLink {
   kind: ContactKind;
   text: string;
   url: string;
