@@ -38,6 +38,8 @@ export interface Observation {
   photo?: ObservationPhoto;
   printLengthMm?: number;
   printWidthMm?: number;
+  /** Set when the ruler measured the size. */
+  printUncertaintyMm?: number;
   gait?: Gait;
   substrate?: Substrate;
 }
