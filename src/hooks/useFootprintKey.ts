@@ -34,6 +34,7 @@ export function useFootprintKey(
   const unitSystem = useSetting('unitSystem');
   const { answers, stepIndex, setStepIndex, setAnswer } =
     useStepAnswers<FootprintQuery>(STEP_COUNT, {
+      uncertaintyMm: initialObservation.printUncertaintyMm,
       gait: initialObservation.gait,
       substrate: initialObservation.substrate,
     });

@@ -20,6 +20,7 @@ export function useRefinedCandidates(
   const query = {
     lengthMm: observation.printLengthMm,
     widthMm: observation.printWidthMm,
+    uncertaintyMm: observation.printUncertaintyMm,
     substrate: observation.substrate,
   };
   return useCatalogQuery(

@@ -14,6 +14,8 @@ import Viewfinder from './Viewfinder';
 interface CameraCaptureProps {
   hint: string;
   onPhoto: (photo: ObservationPhoto) => void;
+  /** Called at the moment of capture; `onPhoto` follows once the photo is stored. */
+  onShutterPress?: () => void;
   /** Drawn over the preview, at its size. */
   overlay?: ReactNode;
 }
@@ -21,6 +23,7 @@ interface CameraCaptureProps {
 export default function CameraCapture({
   hint,
   onPhoto,
+  onShutterPress,
   overlay,
 }: CameraCaptureProps): ReactElement {
   const { linking } = useDevice();
@@ -38,6 +41,7 @@ export default function CameraCapture({
   async function handleShutterPress(
     camera: CameraPreviewHandle,
   ): Promise<void> {
+    onShutterPress?.();
     const photo = await capturePhoto(camera);
     if (photo) {
       onPhoto(photo);

@@ -1,0 +1,66 @@
+/** The photo and the lines between its marks, seen through an animated viewport. */
+import type { ReactElement } from 'react';
+import { Image, PixelRatio, StyleSheet } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  type DerivedValue,
+} from 'react-native-reanimated';
+import { useDevice } from '../../context/DependencyContext';
+import type { MarkSegment } from '../../domain/ruler/markSequence';
+import {
+  convertToScreen,
+  type PhotoViewport,
+} from '../../domain/ruler/photoViewport';
+import type { MarkDrag } from '../../hooks/useMarkDrag';
+import type { LocalImage } from '../../types/device';
+import SegmentLine from './SegmentLine';
+
+export interface PhotoLayerProps {
+  photo: LocalImage;
+  segments: readonly MarkSegment[];
+  livePixels: MarkDrag['livePixels'];
+  viewport: DerivedValue<PhotoViewport>;
+}
+
+export default function PhotoLayer({
+  photo,
+  segments,
+  livePixels,
+  viewport,
+}: PhotoLayerProps): ReactElement {
+  const { fileSystem } = useDevice();
+  // An image is decoded at its layout size, so one photo pixel gets one device pixel.
+  const pixelRatio = PixelRatio.get();
+  const layoutSize = {
+    width: photo.width / pixelRatio,
+    height: photo.height / pixelRatio,
+  };
+  const transformStyle = useAnimatedStyle(() => {
+    const { x, y } = convertToScreen({ x: 0, y: 0 }, viewport.get());
+    const scale = viewport.get().pointsPerPixel * pixelRatio;
+    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+  });
+  return (
+    <>
+      <Animated.View style={[styles.photo, layoutSize, transformStyle]}>
+        <Image
+          accessibilityIgnoresInvertColors
+          source={{ uri: fileSystem.getFileUri(photo.path) }}
+          style={layoutSize}
+        />
+      </Animated.View>
+      {segments.map(segment => (
+        <SegmentLine
+          key={`${segment.startIndex}-${segment.endIndex}`}
+          segment={segment}
+          livePixels={livePixels}
+          viewport={viewport}
+        />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { position: 'absolute', left: 0, top: 0, transformOrigin: 'left top' },
+});
