@@ -1,5 +1,6 @@
-/** User-facing labels of the catalog's enumerations. */
+/** User-facing labels of the data model's enumerations. */
 import type { Continent } from '../types/geography';
+import type { Foot, Gait, Substrate } from '../types/observation';
 import type { Diet, IucnStatus, SpeciesType } from '../types/species';
 
 export const SPECIES_TYPE_LABELS: Record<SpeciesType, string> = {
@@ -40,4 +41,25 @@ export const CONTINENT_LABELS: Record<Continent, string> = {
   SouthAmerica: 'South America',
   Oceania: 'Oceania',
   Antarctica: 'Antarctica',
+};
+
+export const FOOT_LABELS: Record<Foot, string> = {
+  front: 'Front',
+  hind: 'Hind',
+};
+
+export const SUBSTRATE_LABELS: Record<Substrate, string> = {
+  firm: 'Firm',
+  mud: 'Mud',
+  sand: 'Sand',
+  snow: 'Snow',
+};
+
+export const GAIT_LABELS: Record<Gait, string> = {
+  walk: 'Walk',
+  trot: 'Trot',
+  lope: 'Lope',
+  bound: 'Bound',
+  hop: 'Hop',
+  sprawl: 'Sprawl',
 };

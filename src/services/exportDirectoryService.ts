@@ -2,7 +2,7 @@
  * The cache directory of files for the share sheet. The receiving app may read a file
  * after the sheet closes, so files stay until the next export or launch.
  */
-import { formatDeviceDate } from '../domain/journal/observedTime';
+import { formatDeviceDate } from '../domain/time/timestamps';
 import type { FileSystemAdapter } from '../types/storage';
 
 function getExportDirectory(fileSystem: FileSystemAdapter): string {

@@ -1,6 +1,6 @@
 /** Temporary photos of the current launch: upright, bounded in size and without metadata. */
 import { v4 as createUuid } from 'uuid';
-import { createObservedAt } from '../domain/journal/observedTime';
+import { createLocalTimestamp } from '../domain/time/timestamps';
 import { readCaptureTime } from '../domain/photos/readCaptureTime';
 import type { DeviceAdapters, LocalImage } from '../types/device';
 import type { ObservationPhoto } from '../types/observation';
@@ -59,7 +59,7 @@ export async function importPhoto(
   try {
     const capturedAt =
       origin === 'camera'
-        ? createObservedAt(new Date())
+        ? createLocalTimestamp(new Date())
         : await loadCaptureTime(fileSystem, originalPath);
     const resizedImage = await imageProcessor.resizeImage(
       originalPath,

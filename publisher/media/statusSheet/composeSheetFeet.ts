@@ -1,5 +1,5 @@
 /** Chooses the feet that a status sheet draws: the species' own, or those typical of its relatives. */
-import { FOOT_LABELS } from '../../../src/domain/journal/trackLabels';
+import { FOOT_LABELS } from '../../../src/domain/labels';
 import { formatFootSize } from '../../../src/domain/tracks/footprintLabels';
 import {
   calculateTypicalDimensions,

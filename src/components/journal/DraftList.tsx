@@ -1,7 +1,7 @@
 /** Links to the drafts that were still open when the app last closed. */
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { formatObservedAt } from '../../domain/journal/observedTime';
+import { formatTimestamp } from '../../domain/time/timestamps';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../store/hooks';
 import { selectJournalDrafts } from '../../store/journal/journalSelectors';
@@ -21,7 +21,7 @@ export default function DraftList(): ReactNode {
       title="Continue unfinished note"
       subtitle={[
         values.species?.speciesName,
-        formatObservedAt(values.observedAt),
+        formatTimestamp(values.observedAt),
       ]
         .filter(Boolean)
         .join(' · ')}

@@ -2,7 +2,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatFootprintSize } from '../../domain/journal/entryText';
-import { formatObservedAt } from '../../domain/journal/observedTime';
+import { formatTimestamp } from '../../domain/time/timestamps';
 import { formatCount } from '../../domain/units/formatNumber';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSetting } from '../../hooks/useSettings';
@@ -51,7 +51,7 @@ function listDetails(
 function EntryCard({ entry }: EntryCardProps): ReactElement {
   const navigation = useAppNavigation();
   const details = listDetails(entry, useSetting('unitSystem'));
-  const observedAt = formatObservedAt(entry.observedAt);
+  const observedAt = formatTimestamp(entry.observedAt);
   const excerpt = EXCERPT_PATTERN.exec(
     entry.text.replace(/\s+/g, ' ').trim(),
   )?.[0];

@@ -6,9 +6,9 @@ import {
   isForecastStale,
 } from '../../domain/forecast/forecastTime';
 import {
-  createObservedAt,
-  formatObservedAt,
-} from '../../domain/journal/observedTime';
+  createLocalTimestamp,
+  formatTimestamp,
+} from '../../domain/time/timestamps';
 import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { SPACING } from '../../theme/metrics';
@@ -35,7 +35,7 @@ export default function ForecastCard({
   const openLink = useOpenLink();
   const currentTimeMs = useCurrentTimeMs();
   const currentDate = getDateAtOffset(currentTimeMs, forecast.utcOffsetSeconds);
-  const localFetchedAt = createObservedAt(new Date(forecast.fetchedAt));
+  const localFetchedAt = createLocalTimestamp(new Date(forecast.fetchedAt));
   return (
     <Card style={styles.card}>
       <View style={styles.timestamp}>
@@ -44,7 +44,7 @@ export default function ForecastCard({
           color="secondaryText"
           style={styles.wrappingText}
         >
-          Updated {formatObservedAt(localFetchedAt)}
+          Updated {formatTimestamp(localFetchedAt)}
         </AppText>
         {isForecastStale(forecast, currentTimeMs) && (
           <Badge label="Out of date" tone="warning" />

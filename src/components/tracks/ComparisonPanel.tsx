@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { calculateFitScale } from '../../domain/drawing/box';
-import { FOOT_LABELS } from '../../domain/journal/trackLabels';
+import { FOOT_LABELS } from '../../domain/labels';
 import { calculateSharedScale } from '../../domain/tracks/drawingScale';
 import { findFoot } from '../../domain/tracks/footSize';
 import { formatEnteredSize } from '../../domain/tracks/sizeInputs';

@@ -2,7 +2,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { calculateFootprintLayout } from '../../domain/drawing/footprintLayout';
-import { FOOT_LABELS } from '../../domain/journal/trackLabels';
+import { FOOT_LABELS } from '../../domain/labels';
 import {
   calculateTypicalDimensions,
   findFoot,

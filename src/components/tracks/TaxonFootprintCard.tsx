@@ -1,7 +1,7 @@
 /** The footprint that a species inherits from its genus, family or order, labeled as such. */
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FOOT_LABELS } from '../../domain/journal/trackLabels';
+import { FOOT_LABELS } from '../../domain/labels';
 import { formatToesAndClaws } from '../../domain/tracks/footprintLabels';
 import { SPACING } from '../../theme/metrics';
 import type { TaxonFootprint } from '../../types/footprint';

@@ -1,9 +1,6 @@
 /** The picture questions about a footprint. */
 import type { ReactElement } from 'react';
-import {
-  GAIT_LABELS,
-  SUBSTRATE_LABELS,
-} from '../../domain/journal/trackLabels';
+import { GAIT_LABELS, SUBSTRATE_LABELS } from '../../domain/labels';
 import { SHAPE_LABELS } from '../../domain/tracks/footprintLabels';
 import { formatCount } from '../../domain/units/formatNumber';
 import {

@@ -5,7 +5,7 @@ import {
 } from '../../types/journal';
 import { normalizeText } from '../search/normalizeText';
 import { formatCount } from '../units/formatNumber';
-import { formatObservedDate } from './observedTime';
+import { formatTimestampDate } from '../time/timestamps';
 
 interface SpeciesEntryCount {
   speciesId: string;
@@ -20,7 +20,7 @@ function getSearchText(entry: JournalEntry): string {
   let searchText = searchTexts.get(entry);
   if (searchText === undefined) {
     const { speciesName, scientificName, substrate, gait, text } = entry;
-    const date = formatObservedDate(entry.observedAt);
+    const date = formatTimestampDate(entry.observedAt);
     searchText = normalizeText(
       [speciesName, scientificName, substrate, gait, date, text].join(' '),
     );

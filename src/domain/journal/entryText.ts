@@ -5,11 +5,11 @@ import { formatCoordinates } from '../geography/towns';
 import { formatMeasurement } from '../units/formatMeasurement';
 import type { ExportedEntry } from './entrySpecies';
 import {
-  formatObservedAt,
+  formatTimestamp,
   formatUtcOffset,
   getUtcOffset,
-} from './observedTime';
-import { FOOT_LABELS, GAIT_LABELS, SUBSTRATE_LABELS } from './trackLabels';
+} from '../time/timestamps';
+import { FOOT_LABELS, GAIT_LABELS, SUBSTRATE_LABELS } from '../labels';
 
 export const WITHHELD_COORDINATES_NOTICE =
   'Coordinates withheld to protect a threatened species';
@@ -55,7 +55,7 @@ export function formatEntryText(
   const utcOffset = formatUtcOffset(getUtcOffset(observedAt));
   const lines = [
     scientificName ? `${speciesName} (${scientificName})` : speciesName,
-    `${formatObservedAt(observedAt)} (${utcOffset})`,
+    `${formatTimestamp(observedAt)} (${utcOffset})`,
   ];
   if (lat !== null && lon !== null) {
     lines.push(

@@ -11,7 +11,7 @@ import type { UnitSystem } from '../../types/settings';
 import { MM_PER_INCH } from '../units/formatMeasurement';
 import { formatCount } from '../units/formatNumber';
 import { parseLength, type ParsedLength } from '../units/parseLength';
-import { createObservedAt } from './observedTime';
+import { createLocalTimestamp } from '../time/timestamps';
 
 type EntryContent = Omit<JournalEntry, 'id' | 'createdAt' | 'updatedAt'>;
 export type LengthFieldName = (typeof LENGTH_FIELD_NAMES)[number];
@@ -93,7 +93,7 @@ export function createEmptyFormValues(
 ): JournalFormValues {
   return {
     species,
-    observedAt: createObservedAt(new Date()),
+    observedAt: createLocalTimestamp(new Date()),
     coordinates: null,
     text: '',
     photoUris: [],

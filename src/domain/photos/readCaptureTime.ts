@@ -1,6 +1,6 @@
 /** Reads the time at which a photo was taken from its EXIF data. */
 import { load as loadExifTags } from 'exifreader';
-import { createObservedAt } from '../journal/observedTime';
+import { createLocalTimestamp } from '../time/timestamps';
 
 const EXIF_DATE_PATTERN = /^(\d{4}):(\d\d):(\d\d) (\d\d:\d\d:\d\d)$/;
 const UTC_OFFSET_PATTERN = /^[+-][01]\d:[0-5]\d$/;
@@ -35,5 +35,5 @@ export function readCaptureTime(fileHeader: Uint8Array): string | null {
   }
   return UTC_OFFSET_PATTERN.test(utcOffset)
     ? localTime + utcOffset
-    : createObservedAt(new Date(localTime));
+    : createLocalTimestamp(new Date(localTime));
 }

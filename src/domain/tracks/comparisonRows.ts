@@ -6,7 +6,7 @@ import type {
 } from '../../types/footprint';
 import { FEET } from '../../types/observation';
 import type { UnitSystem } from '../../types/settings';
-import { FOOT_LABELS, GAIT_LABELS } from '../journal/trackLabels';
+import { FOOT_LABELS, GAIT_LABELS } from '../labels';
 import { CLAW_LABELS, formatDimension } from './footprintLabels';
 import { findFoot } from './footSize';
 import { DIMENSION_NAMES } from './sizeInputs';

@@ -7,7 +7,7 @@ import type {
   FootRecord,
 } from '../../types/footprint';
 import type { UnitSystem } from '../../types/settings';
-import { FOOT_LABELS } from '../journal/trackLabels';
+import { FOOT_LABELS } from '../labels';
 import {
   formatMeasurementRange,
   MM_PER_INCH,

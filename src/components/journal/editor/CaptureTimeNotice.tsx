@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import {
   calculateMinutesBetween,
-  formatObservedAt,
-} from '../../../domain/journal/observedTime';
+  formatTimestamp,
+} from '../../../domain/time/timestamps';
 import type { JournalFormValues } from '../../../types/journal';
 import Button from '../../common/Button';
 import Notice from '../../common/Notice';
@@ -28,7 +28,7 @@ export default function CaptureTimeNotice({
   return (
     <Notice
       icon="calendar-clock-outline"
-      message={`This photo was taken on ${formatObservedAt(capturedAt)}.`}
+      message={`This photo was taken on ${formatTimestamp(capturedAt)}.`}
     >
       <Button
         label="Use the photo’s date"

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useDevice } from '../../../context/DependencyContext';
 import { formatCoordinates } from '../../../domain/geography/towns';
 import { COORDINATE_DECIMALS } from '../../../domain/journal/entryText';
-import { calculateMinutesBetween } from '../../../domain/journal/observedTime';
+import { calculateMinutesBetween } from '../../../domain/time/timestamps';
 import { SPACING } from '../../../theme/metrics';
 import type { GeolocationResult } from '../../../types/device';
 import type { JournalFormValues } from '../../../types/journal';

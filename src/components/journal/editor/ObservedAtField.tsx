@@ -5,13 +5,13 @@ import { useDevice } from '../../../context/DependencyContext';
 import {
   applyPickerDate,
   convertToPickerDate,
-  formatObservedDate,
-  formatObservedTime,
+  formatTimestampDate,
+  formatTimestampTime,
   formatUtcOffset,
   getUtcOffset,
   replaceUtcOffset,
   UTC_OFFSETS,
-} from '../../../domain/journal/observedTime';
+} from '../../../domain/time/timestamps';
 import type { JournalFormValues } from '../../../types/journal';
 import BottomSheet from '../../common/BottomSheet';
 import Chip from '../../common/Chip';
@@ -26,8 +26,8 @@ export default function ObservedAtField(): ReactElement {
   const [picker, setPicker] = useState<'date' | 'time' | 'offset' | null>(null);
   const observedAt = field.value;
   const selectedOffset = getUtcOffset(observedAt);
-  const dateLabel = formatObservedDate(observedAt);
-  const timeLabel = formatObservedTime(observedAt);
+  const dateLabel = formatTimestampDate(observedAt);
+  const timeLabel = formatTimestampTime(observedAt);
   const offsetLabel = formatUtcOffset(selectedOffset);
 
   function handleChange(newObservedAt: string): void {

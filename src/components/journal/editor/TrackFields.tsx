@@ -5,7 +5,7 @@ import {
   FOOT_LABELS,
   GAIT_LABELS,
   SUBSTRATE_LABELS,
-} from '../../../domain/journal/trackLabels';
+} from '../../../domain/labels';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { SPACING } from '../../../theme/metrics';
 import Section from '../../common/Section';

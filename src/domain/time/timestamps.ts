@@ -1,4 +1,4 @@
-/** Observation times: ISO 8601 text whose wall-clock time and UTC offset never shift with the device's zone. */
+/** Timestamps: ISO 8601 text whose wall-clock time and UTC offset never shift with the device's zone. */
 const MONTH_NAMES = [
   'Jan',
   'Feb',
@@ -46,53 +46,53 @@ function formatDeviceOffset(date: Date): string {
   return `${offsetMinutes < 0 ? '-' : '+'}${hours}:${minutes}`;
 }
 
-export function createObservedAt(date: Date): string {
+export function createLocalTimestamp(date: Date): string {
   const wallClock = `${formatDeviceDate(date)}T${formatDeviceTime(date)}`;
   return wallClock + formatDeviceOffset(date);
 }
 
-export function getUtcOffset(observedAt: string): string {
-  return observedAt.endsWith('Z') ? '+00:00' : observedAt.slice(-6);
+export function getUtcOffset(timestamp: string): string {
+  return timestamp.endsWith('Z') ? '+00:00' : timestamp.slice(-6);
 }
 
-export function replaceUtcOffset(observedAt: string, offset: string): string {
-  return observedAt.slice(0, 19) + offset;
+export function replaceUtcOffset(timestamp: string, offset: string): string {
+  return timestamp.slice(0, 19) + offset;
 }
 
-/** A Date whose fields in the device's zone equal the wall-clock time of `observedAt`. */
-export function convertToPickerDate(observedAt: string): Date {
-  return new Date(observedAt.slice(0, 19));
+/** A Date whose fields in the device's zone equal the wall-clock time of `timestamp`. */
+export function convertToPickerDate(timestamp: string): Date {
+  return new Date(timestamp.slice(0, 19));
 }
 
 /** A time in the device's zone follows its daylight saving; any other keeps its offset. */
 export function applyPickerDate(
-  observedAt: string,
+  timestamp: string,
   mode: 'date' | 'time',
   pickerDate: Date,
 ): string {
   const wallClock =
     mode === 'date'
-      ? `${formatDeviceDate(pickerDate)}T${observedAt.slice(11, 19)}`
-      : `${observedAt.slice(0, 10)}T${formatDeviceTime(pickerDate)}`;
-  const offset = getUtcOffset(observedAt);
-  const isInDeviceZone = offset === formatDeviceOffset(new Date(observedAt));
+      ? `${formatDeviceDate(pickerDate)}T${timestamp.slice(11, 19)}`
+      : `${timestamp.slice(0, 10)}T${formatDeviceTime(pickerDate)}`;
+  const offset = getUtcOffset(timestamp);
+  const isInDeviceZone = offset === formatDeviceOffset(new Date(timestamp));
   return (
     wallClock +
     (isInDeviceZone ? formatDeviceOffset(new Date(wallClock)) : offset)
   );
 }
 
-export function formatObservedDate(observedAt: string): string {
-  const [year, month, day] = observedAt.slice(0, 10).split('-').map(Number);
+export function formatTimestampDate(timestamp: string): string {
+  const [year, month, day] = timestamp.slice(0, 10).split('-').map(Number);
   return `${day} ${MONTH_NAMES[month - 1]} ${year}`;
 }
 
-export function formatObservedTime(observedAt: string): string {
-  return observedAt.slice(11, 16);
+export function formatTimestampTime(timestamp: string): string {
+  return timestamp.slice(11, 16);
 }
 
-export function formatObservedAt(observedAt: string): string {
-  return `${formatObservedDate(observedAt)}, ${formatObservedTime(observedAt)}`;
+export function formatTimestamp(timestamp: string): string {
+  return `${formatTimestampDate(timestamp)}, ${formatTimestampTime(timestamp)}`;
 }
 
 /** "-05:00" becomes "UTC−5" and "+05:30" becomes "UTC+5:30". */

@@ -1,16 +1,16 @@
 import {
   applyPickerDate,
   convertToPickerDate,
-  createObservedAt,
-  formatObservedAt,
+  createLocalTimestamp,
+  formatTimestamp,
   formatUtcOffset,
-} from '../observedTime';
+} from '../timestamps';
 
 describe('an observation at 23:30 on 10 April at UTC-5, read in another time zone', () => {
   const observedAt = '2025-04-10T23:30:00-05:00';
 
   it('is displayed with its original date and time', () => {
-    expect(formatObservedAt(observedAt)).toBe('10 Apr 2025, 23:30');
+    expect(formatTimestamp(observedAt)).toBe('10 Apr 2025, 23:30');
   });
 
   it('opens the picker on its original date and time', () => {
@@ -37,16 +37,16 @@ describe('applyPickerDate', () => {
 
   it('follows daylight saving for a time in the device zone', () => {
     const julyDate = new Date(2025, 6, 15, 12);
-    const januaryObservedAt = createObservedAt(new Date(2025, 0, 15, 12));
+    const januaryObservedAt = createLocalTimestamp(new Date(2025, 0, 15, 12));
     expect(applyPickerDate(januaryObservedAt, 'date', julyDate)).toBe(
-      createObservedAt(julyDate),
+      createLocalTimestamp(julyDate),
     );
   });
 });
 
 it('creates a timestamp that denotes the same instant', () => {
   const date = new Date('2025-04-11T04:30:15Z');
-  expect(new Date(createObservedAt(date))).toEqual(date);
+  expect(new Date(createLocalTimestamp(date))).toEqual(date);
 });
 
 it.each([
