@@ -1,10 +1,11 @@
 /** Lists every file that the publisher renders into media storage. */
 import { getStatusPdfKey } from '../../src/domain/media/mediaChunks';
 import type { ContentSource } from '../content/contentSource';
+import { listPhotoAssets } from '../photos/loadImportedPhotos';
 import { loadStatusPdfs } from './loadStatusPdfs';
 import type { MediaAsset } from './mediaAsset';
 
-export function listStatusPdfAssets(source: ContentSource): MediaAsset[] {
+function listStatusPdfAssets(source: ContentSource): MediaAsset[] {
   return source
     .loadOnce(loadStatusPdfs)
     .map(({ species, contentHash, render }) => ({
@@ -14,5 +15,5 @@ export function listStatusPdfAssets(source: ContentSource): MediaAsset[] {
 }
 
 export function listMediaAssets(source: ContentSource): MediaAsset[] {
-  return [...listStatusPdfAssets(source)];
+  return [...listStatusPdfAssets(source), ...listPhotoAssets(source)];
 }

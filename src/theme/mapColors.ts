@@ -33,9 +33,9 @@ export type MapColors = typeof LIGHT_MAP_COLORS;
 export const OUTLINE_MAP_COLORS: Record<ThemeName, MapColors> = {
   daylight: LIGHT_MAP_COLORS,
   dark: {
-    water: '#15242A',
-    land: '#38412F',
-    border: '#5A664C',
+    water: '#1B2E36',
+    land: '#49553D',
+    border: '#6F7D5E',
     graticule: '#E8DFD014',
     graticuleLabel: '#C2B8AA',
     range: '#FFA83D',

@@ -7,6 +7,7 @@ import maplibre, {
   type LngLatBoundsLike,
 } from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
+import { extractRangeOutline } from '../../../src/domain/map/rangeOutline';
 import {
   LIGHT_MAP_COLORS,
   MAP_SIZES,
@@ -48,15 +49,18 @@ const LAYERS: LayerSpecification[] = [
   {
     id: 'rangeFill',
     type: 'fill',
+    filter: ['==', '$type', 'Polygon'],
     source: SOURCE_ID,
     paint: {
       'fill-color': LIGHT_MAP_COLORS.range,
+      'fill-antialias': false,
       'fill-opacity': RANGE_FILL_OPACITY,
     },
   },
   {
     id: 'rangeOutline',
     type: 'line',
+    filter: ['==', '$type', 'LineString'],
     source: SOURCE_ID,
     paint: {
       'line-color': LIGHT_MAP_COLORS.rangeOutline,
@@ -97,7 +101,14 @@ function createFeatureCollection({
     features.push(createPointFeature('userPosition', userCoordinates));
   }
   if (rangeGeometry) {
-    features.push({ type: 'Feature', properties: {}, geometry: rangeGeometry });
+    features.push(
+      { type: 'Feature', properties: {}, geometry: rangeGeometry },
+      {
+        type: 'Feature',
+        properties: {},
+        geometry: extractRangeOutline(rangeGeometry),
+      },
+    );
   }
   return { type: 'FeatureCollection', features };
 }

@@ -1,7 +1,7 @@
 /** The outline map's SVG layers for land, range and graticule. */
 import type { MultiPolygon } from 'geojson';
 import { memo, type ReactElement } from 'react';
-import { G, Path, Text } from 'react-native-svg';
+import { G, Path, Rect, Text } from 'react-native-svg';
 import { buildGeometryPath } from '../../domain/map/geometryPath';
 import { buildGraticule } from '../../domain/map/graticule';
 import type { MapViewport } from '../../domain/map/mapViewport';
@@ -33,6 +33,12 @@ function GeographyLayer({
   const graticule = buildGraticule(viewport);
   return (
     <G strokeLinecap="round" strokeLinejoin="round">
+      <Rect
+        y={graticule.top}
+        width={viewport.width}
+        height={graticule.bottom - graticule.top}
+        fill={colors.water}
+      />
       <Path
         d={buildGeometryPath(worldOutline, viewport)}
         fill={colors.land}
@@ -65,7 +71,7 @@ function GeographyLayer({
           <Text
             key={offset}
             x={offset + LABEL_INSET}
-            y={viewport.height - LABEL_INSET}
+            y={graticule.bottom - LABEL_INSET}
           >
             {label}
           </Text>

@@ -1,5 +1,5 @@
 /** Shows the tile map once it has loaded, and the outline map until then or instead. */
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../context/DependencyContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -18,15 +18,12 @@ interface MapPanelProps extends MapContent {
   isInteractive?: boolean;
   /** Fills the parent instead of forming a card. */
   isFullScreen?: boolean;
-  /** Absolutely positioned controls. */
-  children?: ReactNode;
 }
 
 export default function MapPanel({
   accessibilityLabel,
   isInteractive = false,
   isFullScreen = false,
-  children,
   ...content
 }: MapPanelProps): ReactElement {
   const styles = useStyles();
@@ -71,7 +68,6 @@ export default function MapPanel({
           <AppText variant="caption">Needs connection</AppText>
         </View>
       )}
-      {children}
     </View>
   );
 }
@@ -88,7 +84,7 @@ const useStyles = createThemedStyles(({ colors }) =>
     fullScreen: { flex: 1, overflow: 'hidden' },
     connectionLabel: {
       position: 'absolute',
-      top: SPACING.sm,
+      bottom: SPACING.section,
       left: SPACING.sm,
       flexDirection: 'row',
       alignItems: 'center',

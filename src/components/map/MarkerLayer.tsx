@@ -1,10 +1,13 @@
 /** The outline map's SVG layers for markers and the user's position. */
-import type { ReactElement } from 'react';
-import { G, Path } from 'react-native-svg';
-import type { MapViewport } from '../../domain/map/mapViewport';
-import { buildCirclesPath } from '../../domain/map/markers';
+import { useMemo, type ReactElement } from 'react';
+import { Circle, G } from 'react-native-svg';
+import {
+  projectCoordinates,
+  type MapViewport,
+} from '../../domain/map/mapViewport';
 import { MAP_SIZES, type MapColors } from '../../theme/mapColors';
 import type { MapContent } from '../../types/deviceViews';
+import type { Coordinates } from '../../types/geography';
 
 interface MarkerLayerProps {
   viewport: MapViewport;
@@ -15,47 +18,52 @@ interface MarkerLayerProps {
 const HALO_RADIUS = 15;
 const HALO_OPACITY = 0.25;
 
+function getCenterProps(
+  coordinates: Coordinates,
+  viewport: MapViewport,
+): { cx: number; cy: number } {
+  const { x, y } = projectCoordinates(coordinates, viewport);
+  return { cx: x, cy: y };
+}
+
 export default function MarkerLayer({
   viewport,
   colors,
-  content: { markers = [], selectedMarkerId, userCoordinates },
+  content: { markers, selectedMarkerId, userCoordinates },
 }: MarkerLayerProps): ReactElement {
-  const selectedMarker = markers.find(marker => marker.id === selectedMarkerId);
+  // Selecting one of hundreds of markers does not render the others again.
+  const markerCircles = useMemo(
+    () =>
+      markers?.map(({ id, coordinates }) => (
+        <Circle
+          key={id}
+          {...getCenterProps(coordinates, viewport)}
+          r={MAP_SIZES.markerRadius}
+        />
+      )),
+    [markers, viewport],
+  );
+  const selectedMarker = markers?.find(({ id }) => id === selectedMarkerId);
+  const userCenter =
+    userCoordinates && getCenterProps(userCoordinates, viewport);
   return (
     <G stroke={colors.markerStroke} strokeWidth={MAP_SIZES.markerStrokeWidth}>
-      {markers.length > 0 && (
-        <Path
-          d={buildCirclesPath(
-            markers.map(marker => marker.coordinates),
-            MAP_SIZES.markerRadius,
-            viewport,
-          )}
-          fill={colors.marker}
-        />
-      )}
-      {userCoordinates && (
+      <G fill={colors.marker}>{markerCircles}</G>
+      {userCenter && (
         <G fill={colors.userPosition}>
-          <Path
-            d={buildCirclesPath([userCoordinates], HALO_RADIUS, viewport)}
+          <Circle
+            {...userCenter}
+            r={HALO_RADIUS}
             fillOpacity={HALO_OPACITY}
             stroke="none"
           />
-          <Path
-            d={buildCirclesPath(
-              [userCoordinates],
-              MAP_SIZES.userPositionRadius,
-              viewport,
-            )}
-          />
+          <Circle {...userCenter} r={MAP_SIZES.userPositionRadius} />
         </G>
       )}
       {selectedMarker && (
-        <Path
-          d={buildCirclesPath(
-            [selectedMarker.coordinates],
-            MAP_SIZES.selectedMarkerRadius,
-            viewport,
-          )}
+        <Circle
+          {...getCenterProps(selectedMarker.coordinates, viewport)}
+          r={MAP_SIZES.selectedMarkerRadius}
           fill={colors.selectedMarker}
         />
       )}

@@ -14,7 +14,7 @@ import { useMapCamera } from '../../hooks/useMapCamera';
 import { useWorldOutline } from '../../hooks/useRangeQueries';
 import { MAP_SIZES, OUTLINE_MAP_COLORS } from '../../theme/mapColors';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
-import { useTheme } from '../../theme/useTheme';
+import { createThemedStyles, useTheme } from '../../theme/useTheme';
 import type { Size } from '../../types/device';
 import type { MapContent } from '../../types/deviceViews';
 import type { DrawingPoint } from '../../types/drawing';
@@ -37,6 +37,7 @@ export default function OutlineMap({
   isInteractive,
 }: OutlineMapProps): ReactElement {
   const { bounds, rangeGeometry, markers = [], onMarkerPress } = content;
+  const styles = useStyles();
   const colors = OUTLINE_MAP_COLORS[useTheme().name];
   const worldOutline = useWorldOutline().data;
   const initialViewport = useMemo(
@@ -66,9 +67,7 @@ export default function OutlineMap({
   return (
     <>
       <GestureDetector gesture={gesture}>
-        <View
-          style={[StyleSheet.absoluteFill, { backgroundColor: colors.water }]}
-        >
+        <View style={styles.background}>
           <Animated.View
             aria-hidden
             style={[styles.drawing, camera.cameraStyle]}
@@ -111,12 +110,19 @@ export default function OutlineMap({
   );
 }
 
-const styles = StyleSheet.create({
-  drawing: { flex: 1, pointerEvents: 'none' },
-  zoomButtons: {
-    position: 'absolute',
-    right: SPACING.sm,
-    bottom: SPACING.section,
-    gap: SPACING.xs,
-  },
-});
+const useStyles = createThemedStyles(({ colors }) =>
+  StyleSheet.create({
+    background: {
+      position: 'absolute',
+      inset: 0,
+      backgroundColor: colors.card,
+    },
+    drawing: { flex: 1, pointerEvents: 'none' },
+    zoomButtons: {
+      position: 'absolute',
+      right: SPACING.sm,
+      bottom: SPACING.section,
+      gap: SPACING.xs,
+    },
+  }),
+);

@@ -36,7 +36,12 @@ export default function RangeLegend({ range }: RangeLegendProps): ReactElement {
 
 const useStyles = createThemedStyles(({ name }) =>
   StyleSheet.create({
-    legend: { flexDirection: 'row', gap: SPACING.sm },
+    legend: {
+      flexGrow: 1,
+      flexShrink: 1,
+      flexDirection: 'row',
+      gap: SPACING.sm,
+    },
     swatch: {
       width: 22,
       height: 15,

@@ -1,13 +1,13 @@
 /** The Range section of a species page. Domestic animals have none. */
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSpeciesRange } from '../../hooks/useRangeQueries';
 import { SPACING } from '../../theme/metrics';
 import type { SpeciesProfile } from '../../types/speciesProfile';
+import IconButton from '../common/IconButton';
 import QueryBoundary from '../common/QueryBoundary';
 import Section from '../common/Section';
-import MapButton from './MapButton';
 import MapPanel from './MapPanel';
 import RangeLegend from './RangeLegend';
 
@@ -34,17 +34,17 @@ export default function RangeSection({
                 accessibilityLabel={`Range map: ${commonName}`}
                 bounds={range.bounds}
                 rangeGeometry={range.geometry}
-              >
-                <MapButton
+              />
+              <View style={styles.legendRow}>
+                <RangeLegend range={range} />
+                <IconButton
                   icon="arrow-expand"
                   label="Open full-screen map"
-                  style={styles.expandButton}
                   onPress={() =>
                     navigation.push('RangeMap', { speciesId, commonName })
                   }
                 />
-              </MapPanel>
-              <RangeLegend range={range} />
+              </View>
             </>
           )
         }
@@ -54,5 +54,9 @@ export default function RangeSection({
 }
 
 const styles = StyleSheet.create({
-  expandButton: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
+  legendRow: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: SPACING.sm,
+  },
 });

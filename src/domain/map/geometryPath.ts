@@ -63,7 +63,7 @@ function areBeyondSameEdge(
   );
 }
 
-export function formatPathPoint(x: number, y: number): string {
+function formatPathPoint(x: number, y: number): string {
   return `${Math.round(x * STEPS_PER_POINT) / STEPS_PER_POINT} ${
     Math.round(y * STEPS_PER_POINT) / STEPS_PER_POINT
   }`;

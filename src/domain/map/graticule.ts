@@ -18,6 +18,9 @@ export interface Graticule {
   path: string;
   meridians: GraticuleLine[];
   parallels: GraticuleLine[];
+  /** The y of the viewport's edges, or of a pole that is in view. */
+  top: number;
+  bottom: number;
 }
 
 const STEPS_DEGREES = [1, 2, 5, 10, 15, 30, 45, 60];
@@ -66,13 +69,16 @@ export function buildGraticule(viewport: MapViewport): Graticule {
       offset: projectLatitude(lat, viewport),
       label: formatDegrees(lat, 'N', 'S'),
     }));
+  const top = projectLatitude(Math.min(north, 90), viewport);
+  const bottom = projectLatitude(Math.max(south, -90), viewport);
   const path = [
     ...meridians.map(
-      ({ offset }) => `M${offset.toFixed(1)} 0V${viewport.height}`,
+      ({ offset }) =>
+        `M${offset.toFixed(1)} ${top.toFixed(1)}V${bottom.toFixed(1)}`,
     ),
     ...parallels.map(
       ({ offset }) => `M0 ${offset.toFixed(1)}H${viewport.width}`,
     ),
   ].join('');
-  return { path, meridians, parallels };
+  return { path, meridians, parallels, top, bottom };
 }

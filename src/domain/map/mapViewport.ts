@@ -15,11 +15,13 @@ export const WORLD_SPAN_DEGREES = 360;
 
 /** Keeps polar maps from becoming too narrow. */
 const MIN_LON_SCALE = 0.35;
+/** Wider bounds get the proportions of a whole world map. */
+const MIN_WORLD_MAP_SPAN_DEGREES = 240;
 /** A small range is shown with this much of its surroundings. */
 const MIN_RANGE_SPAN_DEGREES = 14;
 
-/** The mean cosine of the latitudes in `bounds`. */
-function calculateLonScale({ south, north }: GeoBounds): number {
+/** The mean cosine of the latitudes from `south` to `north`. */
+function calculateLonScale(south: number, north: number): number {
   const southRadians = south * RADIANS_PER_DEGREE;
   const northRadians = north * RADIANS_PER_DEGREE;
   const meanCosine =
@@ -39,7 +41,10 @@ export function fitViewport(
       `bounds must have a positive area, received ${JSON.stringify(bounds)}`,
     );
   }
-  const lonScale = calculateLonScale(bounds);
+  const lonScale =
+    east - west > MIN_WORLD_MAP_SPAN_DEGREES
+      ? calculateLonScale(-90, 90)
+      : calculateLonScale(south, north);
   const pointsPerLat = calculateFitScale(
     { width: (east - west) * lonScale, height: north - south },
     {
