@@ -8,22 +8,7 @@ import type {
   CollectionState,
 } from './collection';
 import { CollectionEngine } from './CollectionEngine';
-
-/** Collections load concurrently at launch, so they share one pending key listing. */
-function deduplicateKeyListing(storage: KeyValueStorage): KeyValueStorage {
-  let pendingKeys: Promise<string[]> | null = null;
-  return {
-    getAllKeys: () => {
-      pendingKeys ??= storage.getAllKeys().finally(() => {
-        pendingKeys = null;
-      });
-      return pendingKeys;
-    },
-    getMany: keys => storage.getMany(keys),
-    setMany: entries => storage.setMany(entries),
-    removeMany: keys => storage.removeMany(keys),
-  };
-}
+import { ReadTimeoutStorage } from './ReadTimeoutStorage';
 
 export class CollectionRegistry {
   private readonly engines = new Map<string, CollectionEngine<unknown>>();
@@ -36,7 +21,7 @@ export class CollectionRegistry {
       isSuccessful: boolean,
     ) => void,
   ) {
-    this.storage = deduplicateKeyListing(storage);
+    this.storage = new ReadTimeoutStorage(storage);
   }
 
   createPersistedReducer<Value>(
