@@ -1,5 +1,5 @@
 /** Runs a backup or a restore with progress, cancellation and a message for the user. */
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { useDevice } from '../context/DependencyContext';
 import {
@@ -16,6 +16,8 @@ type BackupTaskKind = 'backup' | 'restore';
 export interface BackupTask {
   kind: BackupTaskKind;
   isRunning: boolean;
+  /** False while any screen runs a task: a second backup would overwrite the file being shared. */
+  canStart: boolean;
   progress: number;
   /** Null until a task finishes, and after the user dismisses a system sheet. */
   resultMessage: string | null;
@@ -25,11 +27,14 @@ export interface BackupTask {
   clearResult(): void;
 }
 
+const MUTATION_KEY = ['backupTask'];
+
 export function useBackupTask(): BackupTask {
   const { sharing, documentPicker, fileSystem } = useDevice();
   const dispatch = useAppDispatch();
   const abortControllerRef = useRef<AbortController>(null);
   const [percent, setPercent] = useState(0);
+  const runningTaskCount = useIsMutating({ mutationKey: MUTATION_KEY });
 
   async function runBackup(options: ProgressOptions): Promise<string | null> {
     const result = await dispatch(backUpJournal(sharing, options));
@@ -52,6 +57,7 @@ export function useBackupTask(): BackupTask {
   }
 
   const mutation = useMutation({
+    mutationKey: MUTATION_KEY,
     mutationFn: (kind: BackupTaskKind) => {
       abortControllerRef.current = new AbortController();
       const options: ProgressOptions = {
@@ -67,6 +73,7 @@ export function useBackupTask(): BackupTask {
   return {
     kind: mutation.variables ?? 'backup',
     isRunning: mutation.isPending,
+    canStart: runningTaskCount === 0,
     progress: percent / 100,
     resultMessage: mutation.data ?? null,
     errorMessage: mutation.isError ? describeBackupError(mutation.error) : null,

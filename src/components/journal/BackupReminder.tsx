@@ -30,6 +30,7 @@ export default function BackupReminder(): ReactElement {
           <Button
             label="Back up"
             variant="text"
+            isDisabled={!task.canStart}
             onPress={() => task.startTask('backup')}
           />
         </View>

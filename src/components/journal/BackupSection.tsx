@@ -42,7 +42,7 @@ export default function BackupSection(): ReactElement {
           <Button
             label="Back up now"
             icon="tray-arrow-up"
-            isDisabled={task.isRunning}
+            isDisabled={!task.canStart}
             onPress={() => task.startTask('backup')}
           />
         </Card>
@@ -58,7 +58,7 @@ export default function BackupSection(): ReactElement {
             label="Restore from a backup"
             variant="secondary"
             icon="backup-restore"
-            isDisabled={task.isRunning}
+            isDisabled={!task.canStart}
             onPress={() => task.startTask('restore')}
           />
         </Card>

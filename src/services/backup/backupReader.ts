@@ -1,4 +1,5 @@
 /** Validates a backup archive and extracts its photos. */
+import { sum } from 'd3-array';
 import { strFromU8 } from 'fflate';
 import { z } from 'zod';
 import {
@@ -134,10 +135,7 @@ export async function extractPhotos(
     fileNames.filter(fileName => !storedPhotoSizes.has(fileName)),
   );
   assertEnoughSpace(
-    [...newFileNames].reduce(
-      (total, fileName) => total + (photos.get(fileName)?.sizeBytes ?? 0),
-      0,
-    ),
+    sum(newFileNames, fileName => photos.get(fileName)?.sizeBytes),
     await fileSystem.getFreeBytes(),
   );
   let verifiedCount = 0;

@@ -1,4 +1,5 @@
 /** Writes the journal, its photos and the favorites to self-contained ZIP archives. */
+import { sum } from 'd3-array';
 import { strToU8 } from 'fflate';
 import {
   ENTRIES_PER_MEMBER,
@@ -12,6 +13,7 @@ import {
   assertEnoughSpace,
   assertNotAborted,
 } from '../../domain/backup/BackupError';
+import { formatDeviceDate } from '../../domain/time/timestamps';
 import {
   BACKUP_FORMAT,
   BACKUP_VERSION,
@@ -21,7 +23,6 @@ import {
 import type { Favorite } from '../../types/favorite';
 import type { JournalEntry } from '../../types/journal';
 import type { FileSystemAdapter } from '../../types/storage';
-import { getExportPath, resetExportDirectory } from '../exportDirectoryService';
 import {
   getPhotoEntryId,
   getPhotoPath,
@@ -39,6 +40,11 @@ interface BackupContent {
 interface WrittenBackup {
   archivePaths: string[];
   missingPhotoCount: number;
+}
+
+/** Separate from the export directory, which an export empties even while a backup is running. */
+export function getBackupDirectory(fileSystem: FileSystemAdapter): string {
+  return `${fileSystem.cacheDirectory}/backups`;
 }
 
 function createJsonSource(name: string, value: unknown): ZipMemberSource {
@@ -105,7 +111,9 @@ export async function writeBackup(
   content: BackupContent,
   { signal, onProgress }: ProgressOptions,
 ): Promise<WrittenBackup> {
-  await resetExportDirectory(fileSystem);
+  const directory = getBackupDirectory(fileSystem);
+  await fileSystem.deletePath(directory);
+  await fileSystem.createDirectory(directory);
   const allPhotoSizes = await readPhotoSizes(fileSystem);
   const photoSizes = new Map([...allPhotoSizes].filter(([, size]) => size > 0));
   const entries = content.entries.map(entry => ({
@@ -113,10 +121,7 @@ export async function writeBackup(
     photoUris: entry.photoUris.filter(fileName => photoSizes.has(fileName)),
   }));
   assertEnoughSpace(
-    entries.reduce(
-      (total, entry) => total + estimateEntryBytes(entry, photoSizes),
-      0,
-    ),
+    sum(entries, entry => estimateEntryBytes(entry, photoSizes)),
     await fileSystem.getFreeBytes(),
   );
 
@@ -126,12 +131,13 @@ export async function writeBackup(
     photoSizes,
   );
   const memberCount = archives.flat().length;
+  const date = formatDeviceDate(new Date());
   const archivePaths: string[] = [];
   let writtenCount = 0;
   for (const [index, sources] of archives.entries()) {
     const suffix =
       archives.length > 1 ? `-part-${index + 1}-of-${archives.length}` : '';
-    const path = getExportPath(fileSystem, 'backup', `${suffix}.zip`);
+    const path = `${directory}/pugmark-backup-${date}${suffix}.zip`;
     await writeZipFile(fileSystem, path, sources, () => {
       assertNotAborted(signal);
       writtenCount += 1;

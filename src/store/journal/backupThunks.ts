@@ -2,8 +2,10 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { assertNotAborted } from '../../domain/backup/BackupError';
 import { extractPhotos, openBackup } from '../../services/backup/backupReader';
-import { writeBackup } from '../../services/backup/backupWriter';
-import { deleteExportDirectory } from '../../services/exportDirectoryService';
+import {
+  getBackupDirectory,
+  writeBackup,
+} from '../../services/backup/backupWriter';
 import type {
   BackupResult,
   ProgressOptions,
@@ -23,7 +25,7 @@ import { backupMarkersCollection } from './journalCollections';
 import { selectJournalEntries } from './journalSelectors';
 import { commitEntries, deleteUnreferencedPhotos } from './journalTransactions';
 
-function markBackedUp(entries: readonly JournalEntry[]): UnknownAction {
+function markEntriesBackedUp(entries: readonly JournalEntry[]): UnknownAction {
   const markers = entries.map(entry => [
     entry.id,
     { entryUpdatedAt: entry.updatedAt },
@@ -57,7 +59,7 @@ export function backUpJournal(
           ...(await writeBackup(fileSystem, content, options)),
         };
       } catch (error) {
-        await deleteExportDirectory(fileSystem);
+        await fileSystem.deletePath(getBackupDirectory(fileSystem));
         throw error;
       }
     });
@@ -69,7 +71,7 @@ export function backUpJournal(
     if (!isShared) {
       return null;
     }
-    dispatch(markBackedUp(backup.entries));
+    dispatch(markEntriesBackedUp(backup.entries));
     return {
       entryCount: backup.entries.length,
       archiveCount: backup.archivePaths.length,
@@ -131,7 +133,7 @@ export function restoreBackup(
         );
       }
 
-      dispatch(markBackedUp(backedUpEntries));
+      dispatch(markEntriesBackedUp(backedUpEntries));
       const addedFavoriteCount = dispatch(mergeFavorites(backup.favorites));
       await dispatch(flushStorage());
       return {

@@ -1,4 +1,5 @@
-/** Runs once per launch to remove what an earlier export or crash left behind. */
+/** Runs once per launch to remove what an earlier export, backup or crash left behind. */
+import { getBackupDirectory } from '../../services/backup/backupWriter';
 import { deleteExportDirectory } from '../../services/exportDirectoryService';
 import { readPhotoSizes } from '../../services/journalPhotoService';
 import type { JournalDraft } from '../../types/journal';
@@ -31,6 +32,9 @@ export function cleanUpJournalFiles(): AppThunk<Promise<void>> {
     const loadedDrafts = selectJournalDrafts(getState());
     await Promise.allSettled([
       journalQueue.enqueueTask(() => deleteExportDirectory(fileSystem)),
+      journalQueue.enqueueTask(() =>
+        fileSystem.deletePath(getBackupDirectory(fileSystem)),
+      ),
       journalQueue.enqueueTask(() => dispatch(reconcilePhotos(loadedDrafts))),
     ]);
   };
