@@ -26,7 +26,7 @@ export default function JournalScreen({
     null,
   );
   const deferredQuery = useDeferredValue(query);
-  // The filter lapses when the last entry of its species is deleted.
+  // The filter is cleared when the last entry of its species is deleted.
   const speciesId = entries.some(entry => entry.speciesId === selectedSpeciesId)
     ? selectedSpeciesId
     : null;

@@ -62,7 +62,7 @@ export function formatCoordinates(
   return `${latText}, ${lonText}`;
 }
 
-/** Names a position by the nearest town, or by its coordinates in remote country. */
+/** Names a position by the nearest town, or by its coordinates when no town is near. */
 export function describePosition(
   index: TownIndex,
   coordinates: Coordinates,

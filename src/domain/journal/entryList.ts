@@ -1,9 +1,10 @@
 /** Orders, filters and summarizes journal entries. */
+import { descending } from 'd3-array';
 import {
   UNIDENTIFIED_SPECIES_ID,
   type JournalEntry,
 } from '../../types/journal';
-import { normalizeText } from '../search/normalizeText';
+import { foldText, normalizeText } from '../search/normalizeText';
 import { formatCount } from '../units/formatNumber';
 import { formatTimestampDate } from '../time/timestamps';
 
@@ -13,7 +14,7 @@ interface SpeciesEntryCount {
   entryCount: number;
 }
 
-/** Entries are immutable, so their normalized text is computed once. */
+/** Entries are immutable, so their search text is computed once. */
 const searchTexts = new WeakMap<JournalEntry, string>();
 
 function getSearchText(entry: JournalEntry): string {
@@ -21,7 +22,8 @@ function getSearchText(entry: JournalEntry): string {
   if (searchText === undefined) {
     const { speciesName, scientificName, substrate, gait, text } = entry;
     const date = formatTimestampDate(entry.observedAt);
-    searchText = normalizeText(
+    // Query words hold no punctuation, so the entry's own can stay.
+    searchText = foldText(
       [speciesName, scientificName, substrate, gait, date, text].join(' '),
     );
     searchTexts.set(entry, searchText);
@@ -33,14 +35,11 @@ export function sortEntriesNewestFirst(
   entries: readonly JournalEntry[],
 ): JournalEntry[] {
   return entries
-    .map(entry => ({
-      entry,
-      observedMs: Date.parse(entry.observedAt),
-      createdMs: Date.parse(entry.createdAt),
-    }))
+    .map(entry => ({ entry, observedMs: Date.parse(entry.observedAt) }))
     .sort(
       (left, right) =>
-        right.observedMs - left.observedMs || right.createdMs - left.createdMs,
+        right.observedMs - left.observedMs ||
+        descending(left.entry.createdAt, right.entry.createdAt),
     )
     .map(({ entry }) => entry);
 }
