@@ -26,36 +26,41 @@ export function usePhotoInput(): PhotoInput {
   const [isImporting, setIsImporting] = useState(false);
 
   async function importPhotos(
-    pathsPromise: Promise<string[]>,
+    requestPaths: () => Promise<string[]>,
     origin: 'camera' | 'gallery',
   ): Promise<ObservationPhoto[]> {
+    const photos: ObservationPhoto[] = [];
+    let hasFailed = false;
     setIsImporting(true);
-    const results: (ObservationPhoto | null)[] = await pathsPromise.then(
-      paths =>
-        Promise.all(
-          paths.map(path =>
-            importPhoto(device, path, origin).catch(() => null),
-          ),
-        ),
-      () => [null],
-    );
+    try {
+      // One at a time, because each original is decoded into memory.
+      for (const path of await requestPaths()) {
+        try {
+          photos.push(await importPhoto(device, path, origin));
+        } catch {
+          hasFailed = true;
+        }
+      }
+    } catch {
+      hasFailed = true;
+    }
     setIsImporting(false);
-    if (results.includes(null)) {
+    if (hasFailed) {
       await device.dialog.showMessage(
         'Photo not added',
         FAILURE_MESSAGES[origin],
       );
     }
-    return results.filter(photo => photo !== null);
+    return photos;
   }
 
   return {
     isImporting,
     pickPhotos: maxCount =>
-      importPhotos(device.photoPicker.pickPhotos(maxCount), 'gallery'),
+      importPhotos(() => device.photoPicker.pickPhotos(maxCount), 'gallery'),
     async capturePhoto(camera) {
       const [photo] = await importPhotos(
-        Promise.all([camera.capturePhoto()]),
+        async () => [await camera.capturePhoto()],
         'camera',
       );
       return photo;

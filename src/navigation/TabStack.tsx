@@ -58,6 +58,8 @@ export default function TabStack({
           fontSize: TEXT_STYLES.header.fontSize,
         },
         headerBackButtonDisplayMode: 'minimal',
+        // The iOS back menu pops natively, past the editor's guard on unsaved changes.
+        headerBackButtonMenuEnabled: false,
         headerRight:
           route.name === homeRouteName ? renderSettingsButton : undefined,
       })}

@@ -15,6 +15,10 @@ export default function CameraScanScreen({
   const [previewSize, handlePreviewLayout] = useLayoutSize();
 
   function handlePhoto(photo: ObservationPhoto): void {
+    // The user may have left while the photo was being imported.
+    if (!navigation.isFocused()) {
+      return;
+    }
     if (route.params.savesWithoutScanning) {
       navigation.push('JournalEditor', {
         speciesId: UNIDENTIFIED_SPECIES_ID,

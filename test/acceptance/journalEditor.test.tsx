@@ -64,7 +64,7 @@ describe('leaving the editor', () => {
 });
 
 describe('invalid input', () => {
-  it('names a missing species', async () => {
+  it('reports a missing species', async () => {
     await renderRoute('JournalEditor', {});
     await pressButton('Save');
     expect(await screen.findByRole('alert')).toHaveTextContent(

@@ -117,3 +117,49 @@ test.describe('a backup made in the preview', () => {
     await emptyContext.close();
   });
 });
+
+test.describe('the full-screen photo', () => {
+  test.use({ hasTouch: true });
+
+  async function openPhoto(app: AppPage) {
+    await openStoredEntry(app);
+    await app.chooseFiles('Gallery', await createPhotoFile());
+    await app.pressButton('Open photo 1');
+  }
+
+  function getPhotoBox({ page }: AppPage) {
+    return page
+      .getByRole('img', { name: 'Photo 1 of 1' })
+      .locator('img')
+      .boundingBox();
+  }
+
+  test('is enlarged by a pinch', async ({ app, page }) => {
+    await openPhoto(app);
+    const { x, y, width, height } = await getPhotoBox(app);
+    const session = await page.context().newCDPSession(page);
+    await session.send('Input.synthesizePinchGesture', {
+      x: x + width / 2,
+      y: y + height / 2,
+      scaleFactor: 3,
+      gestureSourceType: 'touch',
+    });
+    await expect
+      .poll(async () => (await getPhotoBox(app)).width)
+      .toBeGreaterThan(1.5 * width);
+  });
+
+  test('is moved by a drag after Zoom in', async ({ app, page }) => {
+    await openPhoto(app);
+    await app.pressButton('Zoom in');
+    await expect.poll(async () => (await getPhotoBox(app)).x).toBeLessThan(0);
+    const { x } = await getPhotoBox(app);
+    await page.mouse.move(300, 400);
+    await page.mouse.down();
+    await page.mouse.move(200, 400, { steps: 10 });
+    await page.mouse.up();
+    await expect
+      .poll(async () => (await getPhotoBox(app)).x)
+      .toBeLessThan(x - 40);
+  });
+});

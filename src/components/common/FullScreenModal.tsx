@@ -1,6 +1,7 @@
 /** A modal page with a title and a Close button. It is visible while mounted. */
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../theme/useTheme';
@@ -27,13 +28,15 @@ export default function FullScreenModal({
       animationType={isMotionReduced ? 'none' : 'fade'}
       onRequestClose={onClose}
     >
-      {/* A modal has its own window, whose insets differ from the screen's. */}
-      <SafeAreaProvider>
-        <SafeAreaView style={styles.page}>
-          <ModalHeader title={title} onClose={onClose} />
-          {children}
-        </SafeAreaView>
-      </SafeAreaProvider>
+      {/* A modal has its own window, which needs its own gesture root and insets. */}
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <SafeAreaView style={styles.page}>
+            <ModalHeader title={title} onClose={onClose} />
+            {children}
+          </SafeAreaView>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
     </Modal>
   );
 }

@@ -1,9 +1,13 @@
 /** Reads the time at which a photo was taken from its EXIF data. */
 import { load as loadExifTags } from 'exifreader';
+import { z } from 'zod';
 import { createLocalTimestamp } from '../time/timestamps';
 
 const EXIF_DATE_PATTERN = /^(\d{4}):(\d\d):(\d\d) (\d\d:\d\d:\d\d)$/;
 const UTC_OFFSET_PATTERN = /^[+-][01]\d:[0-5]\d$/;
+
+/** `Date.parse` accepts impossible dates, such as 31 February, that a journal entry rejects. */
+const localTimeSchema = z.iso.datetime({ local: true });
 
 function readTimeTags(fileHeader: Uint8Array): {
   dateTime: string;
@@ -29,7 +33,7 @@ export function readCaptureTime(fileHeader: Uint8Array): string | null {
   const localTime = dateTime.replace(EXIF_DATE_PATTERN, '$1-$2-$3T$4');
   if (
     !EXIF_DATE_PATTERN.test(dateTime) ||
-    Number.isNaN(Date.parse(localTime))
+    !localTimeSchema.safeParse(localTime).success
   ) {
     return null;
   }

@@ -1,6 +1,7 @@
 /** Routes of the journal and Settings. */
 import BackupScreen from '../../screens/BackupScreen';
 import CreditsScreen from '../../screens/CreditsScreen';
+import JournalCameraScreen from '../../screens/JournalCameraScreen';
 import JournalEditorScreen from '../../screens/JournalEditorScreen';
 import JournalScreen from '../../screens/JournalScreen';
 import PrivacyScreen from '../../screens/PrivacyScreen';
@@ -17,6 +18,7 @@ export type JournalParamList = {
     speciesId?: string;
     observation?: Observation;
   };
+  JournalCamera: { entryId: string };
   Backup: undefined;
   Settings: undefined;
   Privacy: undefined;
@@ -32,6 +34,11 @@ export const journalRoutes: RouteTable<JournalParamList> = {
   JournalEditor: {
     getComponent: () => JournalEditorScreen,
     options: { title: 'Note', headerTitleAlign: 'center' },
+    hidesTabBar: true,
+  },
+  JournalCamera: {
+    getComponent: () => JournalCameraScreen,
+    options: { title: 'Take a photo' },
     hidesTabBar: true,
   },
   Backup: {

@@ -1,7 +1,8 @@
-/** Shows an entry's photos full screen, with Identify, Measure and Remove. */
+/** Shows an entry's photos full screen, with zoom, Identify, Measure and Remove. */
 import type { ReactElement } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
-import { useDevice } from '../../../context/DependencyContext';
+import { StyleSheet, View } from 'react-native';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
+import { useLocalImage } from '../../../hooks/useLocalImage';
 import { usePhotoTools } from '../../../hooks/usePhotoTools';
 import { CONTENT_COLUMN, RADII, SPACING } from '../../../theme/metrics';
 import { createThemedStyles } from '../../../theme/useTheme';
@@ -9,6 +10,8 @@ import Button from '../../common/Button';
 import ButtonRow from '../../common/ButtonRow';
 import FullScreenModal from '../../common/FullScreenModal';
 import IconButton from '../../common/IconButton';
+import ZoomablePhoto from '../../common/ZoomablePhoto';
+import FieldError from './FieldError';
 
 interface EntryPhotoViewerProps {
   entryId: string;
@@ -28,7 +31,8 @@ export default function EntryPhotoViewer({
   onClose,
 }: EntryPhotoViewerProps): ReactElement {
   const styles = useStyles();
-  const { fileSystem } = useDevice();
+  const [viewSize, handleLayout] = useLayoutSize();
+  const photoQuery = useLocalImage(paths[index]);
   const { isPreparing, openTool } = usePhotoTools(
     entryId,
     paths[index],
@@ -37,15 +41,15 @@ export default function EntryPhotoViewer({
   const title = `Photo ${index + 1} of ${paths.length}`;
   return (
     <FullScreenModal title={title} onClose={onClose}>
-      <View style={styles.photoArea}>
-        <Image
-          accessible
-          accessibilityIgnoresInvertColors
-          aria-label={title}
-          source={{ uri: fileSystem.getFileUri(paths[index]) }}
-          resizeMode="contain"
-          style={StyleSheet.absoluteFill}
-        />
+      <View onLayout={handleLayout} style={styles.photoArea}>
+        {viewSize && photoQuery.data && (
+          <ZoomablePhoto
+            key={index}
+            photo={photoQuery.data}
+            label={title}
+            viewSize={viewSize}
+          />
+        )}
         {index > 0 && (
           <IconButton
             icon="chevron-left"
@@ -64,6 +68,9 @@ export default function EntryPhotoViewer({
         )}
       </View>
       <View style={styles.actions}>
+        {photoQuery.isError && (
+          <FieldError message="This photo couldn’t be opened. Restoring a backup brings back a missing one." />
+        )}
         <ButtonRow>
           <Button
             label="Identify"
@@ -105,6 +112,6 @@ const useStyles = createThemedStyles(({ colors }) =>
       backgroundColor: colors.translucentPanel,
     },
     nextButton: { marginLeft: 'auto' },
-    actions: { ...CONTENT_COLUMN, padding: SPACING.gutter },
+    actions: { ...CONTENT_COLUMN, gap: SPACING.sm, padding: SPACING.gutter },
   }),
 );

@@ -1,7 +1,8 @@
 /** The entry's photos: thumbnails that open the viewer, and buttons for the camera and the gallery. */
 import { useState, type ReactElement } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, Keyboard, StyleSheet, View } from 'react-native';
 import { useDevice } from '../../../context/DependencyContext';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useContentWidth } from '../../../hooks/useContentWidth';
 import type {
   EntryPhotos,
@@ -11,9 +12,10 @@ import { RADII, SPACING } from '../../../theme/metrics';
 import { createThemedStyles } from '../../../theme/useTheme';
 import { MAX_PHOTO_COUNT } from '../../../types/journal';
 import AppText from '../../common/AppText';
+import Button from '../../common/Button';
+import ButtonRow from '../../common/ButtonRow';
 import Section from '../../common/Section';
 import Touchable from '../../common/Touchable';
-import AddPhotoButtons from './AddPhotoButtons';
 import CaptureTimeNotice from './CaptureTimeNotice';
 import EntryPhotoViewer from './EntryPhotoViewer';
 import FieldError from './FieldError';
@@ -35,6 +37,7 @@ export default function PhotosField({
   photos,
 }: PhotosFieldProps): ReactElement {
   const styles = useStyles();
+  const navigation = useAppNavigation();
   const { fileSystem } = useDevice();
   const { innerWidth } = useContentWidth();
   const [viewedIndex, setViewedIndex] = useState<number | null>(null);
@@ -42,6 +45,11 @@ export default function PhotosField({
   const size = Math.floor(
     (innerWidth - (COLUMN_COUNT - 1) * SPACING.sm) / COLUMN_COUNT,
   );
+
+  function handleCameraPress(): void {
+    Keyboard.dismiss();
+    navigation.navigate('JournalCamera', { entryId });
+  }
 
   function handleRemove(index: number): void {
     setViewedIndex(null);
@@ -68,13 +76,29 @@ export default function PhotosField({
             </Touchable>
           ))}
           <AppText variant="caption" color="secondaryText" style={styles.hint}>
-            Tap a photo to identify, measure or remove it.
+            Tap a photo to zoom, identify, measure or remove it.
           </AppText>
         </View>
       )}
       {errorCode && <FieldError message={ERROR_MESSAGES[errorCode]} />}
       {capturedAt !== null && <CaptureTimeNotice capturedAt={capturedAt} />}
-      {paths.length < MAX_PHOTO_COUNT && <AddPhotoButtons photos={photos} />}
+      {paths.length < MAX_PHOTO_COUNT && (
+        <ButtonRow>
+          <Button
+            label="Camera"
+            variant="secondary"
+            icon="camera-outline"
+            onPress={handleCameraPress}
+          />
+          <Button
+            label="Gallery"
+            variant="secondary"
+            icon="image-outline"
+            isBusy={photos.isImporting}
+            onPress={photos.addGalleryPhotos}
+          />
+        </ButtonRow>
+      )}
       {viewedIndex !== null && (
         <EntryPhotoViewer
           entryId={entryId}

@@ -33,6 +33,14 @@ describe('readCaptureTime', () => {
     ).toBeNull();
   });
 
+  it('returns null for a day that the month lacks', async () => {
+    const jpeg = await createJpeg({
+      DateTimeOriginal: '2026:02:31 08:15:00',
+      OffsetTimeOriginal: '+01:00',
+    });
+    expect(readCaptureTime(jpeg)).toBeNull();
+  });
+
   it('returns null for bytes that are not an image', () => {
     expect(readCaptureTime(new Uint8Array(16))).toBeNull();
   });
