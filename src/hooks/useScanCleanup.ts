@@ -1,14 +1,16 @@
 /** Deletes the attempts and temporary photos of earlier launches. */
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useDevice } from '../context/DependencyContext';
-import { deleteOldAttempts } from '../services/identifyAttemptService';
 import { getTemporaryPhotoDirectory } from '../services/observationPhotoService';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { deleteAttemptsBefore } from '../store/identifyAttemptThunks';
 import { selectIsLoaded } from '../store/storageStatusSlice';
 
 export function useScanCleanup(): void {
   const dispatch = useAppDispatch();
   const { fileSystem } = useDevice();
+  // After a retried load, an attempt of this launch may already be on screen.
+  const [launchedAt] = useState(() => new Date().toISOString());
   const areAttemptsLoaded = useAppSelector(state =>
     selectIsLoaded(state, 'identifyAttempts'),
   );
@@ -21,7 +23,7 @@ export function useScanCleanup(): void {
 
   useEffect(() => {
     if (areAttemptsLoaded) {
-      dispatch(deleteOldAttempts(0));
+      dispatch(deleteAttemptsBefore(launchedAt));
     }
-  }, [areAttemptsLoaded, dispatch]);
+  }, [areAttemptsLoaded, dispatch, launchedAt]);
 }

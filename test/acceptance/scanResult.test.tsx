@@ -19,7 +19,7 @@ const BERLIN = {
 };
 
 describe('scan confidence', () => {
-  it('calls 0.46 and 0.44 close', async () => {
+  it('reports 0.46 and 0.44 as close', async () => {
     await scanWithCandidates([
       createCandidate('Canis lupus', 0.46),
       createCandidate('Canis familiaris', 0.44),

@@ -1,10 +1,4 @@
 /** Runs and records identification attempts, and deletes old ones with their photos. */
-import {
-  removeIdentifyAttempts,
-  selectIdentifyAttempts,
-  upsertIdentifyAttempt,
-} from '../store/identifyAttemptsSlice';
-import type { AppThunk } from '../store/types';
 import type { Catalog } from '../types/catalog';
 import type { LocalImage, PixelRectangle } from '../types/device';
 import type {
@@ -15,13 +9,19 @@ import type { IdentifyAttempt } from '../types/identifyAttempt';
 import {
   describeIdentifyError,
   requestIdentification,
-} from './identifyService';
+} from '../services/identifyService';
 import {
   getTemporaryPhotoDirectory,
   storeTemporaryImage,
   type PhotoAdapters,
-} from './observationPhotoService';
-import { findTaxon } from './speciesService';
+} from '../services/observationPhotoService';
+import { findTaxon } from '../services/speciesService';
+import {
+  removeIdentifyAttempts,
+  selectIdentifyAttempts,
+  upsertIdentifyAttempt,
+} from './identifyAttemptsSlice';
+import type { AppThunk } from './types';
 
 interface AttemptRequest {
   attemptId: string;
@@ -71,27 +71,38 @@ function addSpeciesIds(
   );
 }
 
-export function deleteOldAttempts(
-  retainedCount: number,
-): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { fileSystem }) => {
-    const oldAttempts = selectIdentifyAttempts(getState()).slice(retainedCount);
+function deleteAttempts(attempts: IdentifyAttempt[]): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { fileSystem }) => {
     const directory = getTemporaryPhotoDirectory(fileSystem);
-    dispatch(removeIdentifyAttempts(oldAttempts.map(attempt => attempt.id)));
+    dispatch(removeIdentifyAttempts(attempts.map(attempt => attempt.id)));
     // A photo that cannot be deleted now is deleted at the next launch.
     await Promise.allSettled(
-      oldAttempts.map(attempt =>
+      attempts.map(attempt =>
         fileSystem.deletePath(`${directory}/${attempt.imageUri}`),
       ),
     );
   };
 }
 
+/** `cutoffTime` is ISO 8601 in UTC. */
+export function deleteAttemptsBefore(
+  cutoffTime: string,
+): AppThunk<Promise<void>> {
+  return (dispatch, getState) =>
+    dispatch(
+      deleteAttempts(
+        selectIdentifyAttempts(getState()).filter(
+          attempt => attempt.createdAt < cutoffTime,
+        ),
+      ),
+    );
+}
+
 export function runIdentifyAttempt(
   request: AttemptRequest,
   { device, catalog, backendUrl }: AttemptDependencies,
 ): AppThunk<Promise<void>> {
-  return async dispatch => {
+  return async (dispatch, getState) => {
     const { attemptId, mode } = request;
     const attempt: IdentifyAttempt = {
       id: attemptId,
@@ -126,6 +137,10 @@ export function runIdentifyAttempt(
         }),
       );
     }
-    await dispatch(deleteOldAttempts(MAX_STORED_ATTEMPTS));
+    await dispatch(
+      deleteAttempts(
+        selectIdentifyAttempts(getState()).slice(MAX_STORED_ATTEMPTS),
+      ),
+    );
   };
 }
