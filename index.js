@@ -6,6 +6,7 @@ import bundledCatalog from './build/bundledCatalog.json';
 import App from './src/App';
 import { appConfig, mapboxAccessToken } from './src/config/buildConfig';
 import { createNativeAdapters } from './src/device/createNativeAdapters';
+import { deleteLibraryTemporaryFiles } from './src/device/deleteLibraryTemporaryFiles';
 
 const device = createNativeAdapters(mapboxAccessToken);
 
@@ -16,3 +17,4 @@ function Root() {
 }
 
 AppRegistry.registerComponent(appName, () => Root);
+deleteLibraryTemporaryFiles();

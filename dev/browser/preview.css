@@ -30,6 +30,10 @@ body,
   height: 100%;
   margin: 0;
 }
+/* A native text input has no intrinsic minimum width. */
+input {
+  min-width: 0;
+}
 body {
   overflow: hidden;
   background: #10130d;

@@ -101,6 +101,8 @@ const LAYER_STYLES = {
   rangeFill: {
     fillColor: LIGHT_MAP_COLORS.range,
     fillOpacity: RANGE_FILL_OPACITY,
+    // Antialiasing draws a seam where polygons meet at the antimeridian.
+    fillAntialias: false,
   },
   rangeLine: {
     lineColor: LIGHT_MAP_COLORS.rangeOutline,

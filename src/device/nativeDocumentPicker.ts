@@ -6,12 +6,22 @@ import {
   pick,
   types,
 } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
 import type { DocumentPickerAdapter } from '../types/device';
 import { convertUriToPath } from './fileUri';
 
+/** Android filters by the MIME type that a file's provider reports, which varies for ZIP files. */
+const ANDROID_ZIP_TYPES = [
+  types.zip,
+  'application/x-zip-compressed',
+  'application/octet-stream',
+];
+
 async function pickZipUri(): Promise<string | null> {
   try {
-    const [{ uri }] = await pick({ type: [types.zip] });
+    const [{ uri }] = await pick({
+      type: Platform.OS === 'android' ? ANDROID_ZIP_TYPES : [types.zip],
+    });
     return uri;
   } catch (error) {
     if (

@@ -1,7 +1,11 @@
 /** GeolocationAdapter over the community geolocation module. */
 import Geolocation from '@react-native-community/geolocation';
-import { convertPositionErrorCode } from '../domain/geography/positionError';
 import type { GeolocationAdapter, GeolocationResult } from '../types/device';
+
+const STATUSES_BY_ERROR_CODE: Partial<Record<number, 'denied' | 'timeout'>> = {
+  1: 'denied',
+  3: 'timeout',
+};
 
 const HIGH_ACCURACY_TIMEOUT_MS = 20000;
 const LOW_ACCURACY_TIMEOUT_MS = 8000;
@@ -18,7 +22,8 @@ function requestPosition(
           status: 'located',
           coordinates: { lat: coords.latitude, lon: coords.longitude },
         }),
-      ({ code }) => resolve(convertPositionErrorCode(code)),
+      ({ code }) =>
+        resolve({ status: STATUSES_BY_ERROR_CODE[code] ?? 'unavailable' }),
       {
         enableHighAccuracy,
         timeout: timeoutMs,

@@ -107,6 +107,7 @@ export interface LinkingAdapter {
 export interface ShareRequest {
   title: string;
   text?: string;
+  /** Must be inside the cache directory, the only one that Android's share provider exposes. */
   filePaths: string[];
   mimeType: string;
 }

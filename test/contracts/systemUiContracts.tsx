@@ -73,10 +73,14 @@ export const SYSTEM_UI_CONTRACTS: ContractTable = {
   ],
   sharing: [
     {
-      title: 'shares a file from the document directory under its name',
+      title: 'shares a file from the cache directory under its name',
       expected: ['guide.pdf'],
       async runCase({ sharing, fileSystem }, { sharedFileNames }) {
-        const path = await writeTextFile(fileSystem, 'guide.pdf', '%PDF-');
+        const path = `${fileSystem.cacheDirectory}/guide.pdf`;
+        await fileSystem.copyFile(
+          await writeTextFile(fileSystem, 'source.pdf', '%PDF-'),
+          path,
+        );
         await sharing.shareContent({
           title: 'Guide',
           filePaths: [path],

@@ -4,6 +4,8 @@ import { mockPhone } from './mockPhone';
 
 export const DocumentDirectoryPath = mockPhone.disk.documentDirectory;
 export const CachesDirectoryPath = mockPhone.disk.cacheDirectory;
+export const TemporaryDirectoryPath =
+  Platform.OS === 'ios' ? '/container/tmp' : CachesDirectoryPath;
 
 export const exists = async path => mockPhone.disk.listPaths(path).length > 0;
 export const mkdir = jest.fn(path => mockPhone.disk.createDirectory(path));
@@ -31,6 +33,7 @@ export async function readDir(path) {
   const files = await mockPhone.disk.listFiles(path);
   return files.map(({ name, sizeBytes }) => ({
     name,
+    path: `${path}/${name}`,
     size: sizeBytes,
     isFile: () => true,
   }));

@@ -36,8 +36,8 @@ export const documentPickerMock = {
 };
 
 export const shareMock = {
-  async open({ urls }) {
-    const shareableUrls = urls.filter(
+  open: jest.fn(async options => {
+    const shareableUrls = (options.urls ?? [options.url]).filter(
       url =>
         Platform.OS === 'ios' ||
         url.startsWith(`file://${mockPhone.disk.cacheDirectory}/`),
@@ -46,7 +46,7 @@ export const shareMock = {
       ...shareableUrls.map(url => url.split('/').at(-1)),
     );
     return { success: true };
-  },
+  }),
 };
 
 /** Android's dialog has its own confirm button. The iOS spinner has none. */

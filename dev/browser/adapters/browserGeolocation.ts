@@ -1,5 +1,4 @@
 /** GeolocationAdapter over the panel's position or the browser's geolocation. */
-import { convertPositionErrorCode } from '../../../src/domain/geography/positionError';
 import type {
   GeolocationAdapter,
   GeolocationResult,
@@ -16,7 +15,10 @@ function requestBrowserPosition(): Promise<GeolocationResult> {
           status: 'located',
           coordinates: { lat: coords.latitude, lon: coords.longitude },
         }),
-      ({ code }) => resolve(convertPositionErrorCode(code)),
+      error =>
+        resolve({
+          status: error.code === error.PERMISSION_DENIED ? 'denied' : 'timeout',
+        }),
       { timeout: TIMEOUT_MS },
     );
   });

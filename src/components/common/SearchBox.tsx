@@ -65,7 +65,6 @@ const useStyles = createThemedStyles(({ colors }) =>
     },
     input: {
       flex: 1,
-      minWidth: 0,
       minHeight: MIN_TOUCH_SIZE,
       color: colors.text,
       fontFamily: FONTS.regular,

@@ -5,7 +5,10 @@ import {
   netInfoMock,
   sensorsMock,
 } from '../../../test/nativeMocks/sensorMocks';
-import { imagePickerMock } from '../../../test/nativeMocks/systemUiMocks';
+import {
+  imagePickerMock,
+  shareMock,
+} from '../../../test/nativeMocks/systemUiMocks';
 import { createNativeAdapters } from '../createNativeAdapters';
 
 const device = createNativeAdapters(null);
@@ -77,4 +80,14 @@ it('appends an upload as a file URI with a MIME type', async () => {
     type: 'image/jpeg',
     name: 'photo.jpg',
   });
+});
+
+it('shares one file without the multiple-file option', async () => {
+  await device.sharing.shareContent({
+    title: 'Waypoints',
+    filePaths: ['/cache/entries.gpx'],
+    mimeType: 'application/gpx+xml',
+  });
+
+  expect(shareMock.open.mock.lastCall[0]).not.toHaveProperty('urls');
 });
