@@ -1,12 +1,18 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { DAYLIGHT_COLORS } from '../../src/theme/colors';
-import { createTestEntry } from '../factories/journalEntry';
+import {
+  createTestEntry,
+  createTestEntryWithPhotos,
+} from '../factories/journalEntry';
+import { createStoredValues } from '../factories/storedValues';
 import {
   createTestDevice,
   pressButton,
   pressControl,
   renderApp,
+  renderRoute,
 } from '../support/renderApp';
+import { readPhotoTexts } from '../support/testStore';
 
 /** The journal list stays mounted underneath Settings. */
 const INCLUDING_HIDDEN = { includeHiddenElements: true };
@@ -71,5 +77,51 @@ describe('Settings', () => {
     expect(device.linking.openUrl).toHaveBeenCalledWith(
       'https://www.geonames.org/',
     );
+  });
+});
+
+describe('Clear downloads', () => {
+  async function renderWithDownloadedPdf(device = createTestDevice()) {
+    const { fileSystem } = device;
+    const pdfPath = `${fileSystem.documentDirectory}/pdfs/guide.pdf`;
+    fileSystem.writeFile(pdfPath, '%PDF-');
+    await renderRoute('Settings', undefined, device);
+    await screen.findByText('1 PDF · 1 KB');
+    return { ...device, pdfPath };
+  }
+
+  it('deletes the downloaded PDFs', async () => {
+    const { fileSystem, pdfPath } = await renderWithDownloadedPdf();
+    await pressButton('Clear downloads');
+    await waitFor(() => expect(fileSystem.listPaths()).not.toContain(pdfPath));
+  });
+
+  it('updates the storage figures', async () => {
+    await renderWithDownloadedPdf();
+    await pressButton('Clear downloads');
+    expect(await screen.findByText('0 PDFs · 0 KB')).toBeOnTheScreen();
+  });
+
+  it('keeps the PDFs when the confirmation is declined', async () => {
+    const { dialog, fileSystem, pdfPath } = await renderWithDownloadedPdf();
+    dialog.requestConfirmation.mockResolvedValue(false);
+    await pressButton('Clear downloads');
+    expect(fileSystem.listPaths()).toContain(pdfPath);
+  });
+
+  it('keeps the journal photos', async () => {
+    const device = createTestDevice();
+    const entry = createTestEntryWithPhotos(device.fileSystem, [
+      'photo content',
+    ]);
+    await device.keyValueStorage.setMany(
+      createStoredValues({ journalEntries: [entry] }),
+    );
+    await renderWithDownloadedPdf(device);
+    await pressButton('Clear downloads');
+    await screen.findByText('0 PDFs · 0 KB');
+    expect(readPhotoTexts(device.fileSystem, entry.photoUris)).toEqual([
+      'photo content',
+    ]);
   });
 });

@@ -4,7 +4,7 @@ import { SOURCE_LABELS } from '../species/sources';
 
 export interface Credit {
   title: string;
-  /** Names a license only where the source itself states one. */
+  /** States a license only where the source itself states one. */
   detail?: string;
   url?: string;
 }
@@ -81,7 +81,7 @@ const PARK_CREDITS: Credit[] = [
 const SERVICE_CREDITS: Credit[] = [
   {
     title: 'GeoNames',
-    detail: 'Town names and positions',
+    detail: 'Town names and positions. CC BY 4.0',
     url: 'https://www.geonames.org/',
   },
   {
@@ -89,7 +89,7 @@ const SERVICE_CREDITS: Credit[] = [
     detail: 'The outline map. Public domain',
     url: 'https://www.naturalearthdata.com/',
   },
-  { title: 'US Census Bureau', detail: 'State boundaries. Public domain' },
+  { title: 'US Census Bureau', detail: 'State boundaries' },
   {
     title: 'Mapbox and OpenStreetMap',
     detail: 'Online maps. © Mapbox, © OpenStreetMap contributors',
@@ -116,15 +116,24 @@ const ARTWORK_CREDITS: Credit[] = [
   {
     title: 'Game-icons.net',
     detail:
-      'Animal silhouettes by Lorc, Delapouite and other contributors, recoloured. CC BY 3.0',
+      'Some animal silhouettes, recoloured. Icons made by Lorc, Delapouite and other contributors. CC BY 3.0',
     url: 'https://github.com/game-icons/icons/blob/master/license.txt',
   },
-  { title: 'Material Design Icons', detail: 'Pictogrammers. Apache 2.0' },
+  { title: 'Material Design Icons', detail: 'Apache 2.0' },
   {
     title: 'Bitter',
     detail: '© The Bitter Project Authors. SIL Open Font License 1.1',
   },
   { title: 'Source Sans 3', detail: '© Adobe. SIL Open Font License 1.1' },
+];
+
+const SOFTWARE_CREDITS: Credit[] = [
+  {
+    title: 'ExifReader',
+    detail:
+      'Reads the date of a photo. Source code under the Mozilla Public License 2.0',
+    url: 'https://github.com/mattiasw/ExifReader',
+  },
 ];
 
 const LICENSE_LINKS: Credit[] = [
@@ -144,5 +153,6 @@ export const CREDIT_GROUPS: CreditGroup[] = [
   { title: 'Parks', credits: PARK_CREDITS },
   { title: 'Maps and services', credits: SERVICE_CREDITS },
   { title: 'Artwork and type', credits: ARTWORK_CREDITS },
+  { title: 'Software', credits: SOFTWARE_CREDITS },
   { title: 'Licence texts', credits: LICENSE_LINKS },
 ];
