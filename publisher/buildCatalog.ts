@@ -15,6 +15,7 @@ import {
 } from './content/contentSource';
 import { readTextFile } from './content/readTextFile';
 import { buildDrawingChunks } from './drawings/buildDrawingChunks';
+import { buildGuideChunks } from './guides/buildGuideChunks';
 import { buildMediaChunks } from './media/buildMediaChunks';
 import { buildParkChunks } from './parks/buildParkChunks';
 import { buildPhotoChunks } from './photos/buildPhotoChunks';
@@ -50,6 +51,7 @@ const CHUNK_BUILDERS: ContentLoader<ChunkMap>[] = [
   buildTrackChunks,
   buildParkChunks,
   buildTownChunks,
+  buildGuideChunks,
   buildMediaChunks,
   buildPhotoChunks,
 ];

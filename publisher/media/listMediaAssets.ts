@@ -1,6 +1,7 @@
 /** Lists every file that the publisher renders into media storage. */
 import { getStatusPdfKey } from '../../src/domain/media/mediaChunks';
 import type { ContentSource } from '../content/contentSource';
+import { listPocketGuideAssets } from '../guides/pocketGuideAssets';
 import { listPhotoAssets } from '../photos/loadImportedPhotos';
 import { loadStatusPdfs } from './loadStatusPdfs';
 import type { MediaAsset } from './mediaAsset';
@@ -15,5 +16,9 @@ function listStatusPdfAssets(source: ContentSource): MediaAsset[] {
 }
 
 export function listMediaAssets(source: ContentSource): MediaAsset[] {
-  return [...listStatusPdfAssets(source), ...listPhotoAssets(source)];
+  return [
+    ...listStatusPdfAssets(source),
+    ...listPocketGuideAssets(source),
+    ...listPhotoAssets(source),
+  ];
 }

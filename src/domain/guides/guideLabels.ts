@@ -1,0 +1,26 @@
+/** User-facing names of the guide sections and paper sizes, and the length of a guide. */
+import type { GuideSection, GuideSummary, PaperSize } from '../../types/guide';
+import { formatCount } from '../units/formatNumber';
+
+export const GUIDE_SECTION_LABELS: Record<GuideSection, string> = {
+  articles: 'Articles',
+  'pocket-guides': 'Pocket guides',
+  anatomy: 'Tracking anatomy',
+  tips: 'Tips',
+};
+
+export const PAPER_SIZE_LABELS: Record<PaperSize, string> = {
+  a4: 'A4',
+  letter: 'Letter',
+};
+
+export function formatGuideLength(guide: GuideSummary): string {
+  switch (guide.section) {
+    case 'pocket-guides':
+      return formatCount(guide.gallerySpeciesIds.length, 'animal');
+    case 'tips':
+      return formatCount(guide.tipCount, 'tip');
+    default:
+      return `${guide.readingMinutes} min read`;
+  }
+}
