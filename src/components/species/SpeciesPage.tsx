@@ -9,6 +9,7 @@ import DeferredContent from '../common/DeferredContent';
 import Notice from '../common/Notice';
 import ScrollScreen from '../common/ScrollScreen';
 import Section from '../common/Section';
+import RelatedGuidesSection from '../guides/RelatedGuidesSection';
 import RangeSection from '../map/RangeSection';
 import SoundSection from '../media/SoundSection';
 import SpeciesVideoSection from '../media/SpeciesVideoSection';
@@ -96,6 +97,7 @@ export default function SpeciesPage({
         <SoundSection species={species} />
         <SpeciesVideoSection species={species} />
         <WhereToSeeSection species={species} />
+        <RelatedGuidesSection species={species} />
         <ReferenceSection species={species} />
       </DeferredContent>
     </ScrollScreen>

@@ -14,6 +14,7 @@ import {
 } from '../catalogPhotoService';
 import { createCatalog } from '../catalogService';
 import { loadSpeciesArtwork } from '../drawingService';
+import { loadGuideIndex } from '../guideService';
 import { loadPark, loadParkIndex, loadParkSearchIndex } from '../parkService';
 import { loadSpeciesParks } from '../parkSpeciesService';
 import {
@@ -31,6 +32,7 @@ import {
 import {
   loadFootprintRecord,
   loadSimilarSpeciesPairs,
+  loadSpeciesTraits,
   loadTaxonFootprints,
 } from '../trackService';
 
@@ -78,9 +80,11 @@ const CATALOG_CHECKS: ((catalog: Catalog) => Promise<unknown>)[] = [
   loadParkSearchIndex,
   loadTownIndex,
   loadWorldOutline,
+  loadSpeciesTraits,
   loadTaxonFootprints,
   loadSimilarSpeciesPairs,
   loadFootprintPhotos,
+  loadGuideIndex,
 ];
 
 /** Rejects with the first chunk that is missing or invalid. */
