@@ -2,6 +2,7 @@
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { formatDuration } from '../../src/domain/sounds/recordingLabels';
+import { registerFailureRoute } from './failureRoute';
 import { synthesizeClip } from './synthesizeClip';
 
 const SAMPLE_CLIPS = [
@@ -43,17 +44,14 @@ const searchQuerySchema = z.object({
   page: z.literal('1').optional(),
 });
 
-const failureRequestSchema = z.object({
-  failure: z.enum([
-    'none',
-    'noMatches',
-    'restrictedSpecies',
-    'keyRevoked',
-    'rateLimited',
-    'botCheck',
-  ]),
-});
-type InjectedFailure = z.infer<typeof failureRequestSchema>['failure'];
+const FAILURES = [
+  'noMatches',
+  'restrictedSpecies',
+  'keyRevoked',
+  'rateLimited',
+  'botCheck',
+] as const;
+type InjectedFailure = (typeof FAILURES)[number] | 'none';
 
 function createErrorBody(message: string): object {
   return { error: 'client_error', message };
@@ -91,28 +89,17 @@ function createSearchBody(
 export async function registerXenoCantoMockRoutes(
   app: FastifyInstance,
 ): Promise<void> {
-  let injectedFailure: InjectedFailure = 'none';
-
-  app.put('/failure', async (request, response) => {
-    const result = failureRequestSchema.safeParse(request.body);
-    if (!result.success) {
-      return response
-        .code(400)
-        .send(createErrorBody(z.prettifyError(result.error)));
-    }
-    injectedFailure = result.data.failure;
-    return result.data;
-  });
+  const getInjectedFailure = registerFailureRoute(app, FAILURES);
 
   app.get<{ Querystring: { key?: string } }>(
     '/api/3/recordings',
     async (request, response) => {
-      if (!request.query.key || injectedFailure === 'keyRevoked') {
+      if (!request.query.key || getInjectedFailure() === 'keyRevoked') {
         return response
           .code(401)
           .send(createErrorBody('The key parameter is missing or invalid.'));
       }
-      if (injectedFailure === 'rateLimited') {
+      if (getInjectedFailure() === 'rateLimited') {
         return response
           .code(429)
           .type('text/html')
@@ -126,7 +113,7 @@ export async function registerXenoCantoMockRoutes(
       }
       return createSearchBody(
         `${request.protocol}://${request.host}${app.prefix}`,
-        injectedFailure,
+        getInjectedFailure(),
       );
     },
   );
@@ -138,7 +125,7 @@ export async function registerXenoCantoMockRoutes(
         `XC${id} is a synthesised sample, not a recording of an animal.`,
     );
     app.get(`/${id}/download`, async (_request, response) =>
-      injectedFailure === 'botCheck'
+      getInjectedFailure() === 'botCheck'
         ? response
             .type('text/html')
             .send('<!doctype html><h1>Checking your browser</h1>')

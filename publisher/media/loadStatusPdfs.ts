@@ -75,6 +75,9 @@ export function loadStatusPdfs(source: ContentSource): StatusPdf[] {
     const range = rangesBySpeciesId.get(species.id);
     const form = forms.get(species.pawIllustrationKey ?? '');
     const record = footprintRecords.get(species.id);
+    const feet = form
+      ? composeSheetFeet(form, record, species.type === 'bird')
+      : [];
     return {
       species,
       contentHash: calculateContentHash([
@@ -82,16 +85,14 @@ export function loadStatusPdfs(source: ContentSource): StatusPdf[] {
         text,
         silhouetteHashes.get(species.silhouetteKey),
         form && formHashes.get(form.key),
-        record?.feet,
+        feet.map(({ label, size, sizeText }) => [label, size, sizeText]),
         range && listRangeInputs(range, continentsHash),
       ]),
       render: () =>
         renderStatusSheet({
           text,
           silhouette: silhouettes.get(species.silhouetteKey)!,
-          feet: form
-            ? composeSheetFeet(form, record, species.type === 'bird')
-            : [],
+          feet,
           range: getRange(species.id),
         }),
     };

@@ -1,7 +1,8 @@
 /** Shared pdfkit setup: the app's fonts, metadata, and the same bytes for the same input. */
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
-import { openSync } from 'fontkit';
+import { create as createFont } from 'fontkit';
 import PDFDocument from 'pdfkit';
 import { FONTS } from '../../src/theme/typography';
 
@@ -22,7 +23,7 @@ function getFont(fontName: string): PDFKit.Mixins.PDFFontSource {
   if (!fontsByName.has(fontName)) {
     fontsByName.set(
       fontName,
-      openSync(path.join(FONT_DIRECTORY, `${fontName}.ttf`)),
+      createFont(readFileSync(path.join(FONT_DIRECTORY, `${fontName}.ttf`))),
     );
   }
   return fontsByName.get(fontName) as PDFKit.Mixins.PDFFontSource;

@@ -50,6 +50,7 @@ export default function RecordingCard({
   return (
     <Card style={styles.card}>
       <Touchable
+        role="button"
         aria-label={`${ACTION_LABELS[status]} ${title}, ${catalogNumber}`}
         onPress={onToggle}
         style={styles.playButton}

@@ -11,7 +11,11 @@ export type MediaParamList = {
 export const mediaRoutes: RouteTable<MediaParamList> = {
   RangeMap: {
     getComponent: () => RangeMapScreen,
-    options: ({ route }) => ({ title: route.params.commonName }),
+    // The back swipe on iOS would take over a pan to the right.
+    options: ({ route }) => ({
+      title: route.params.commonName,
+      gestureEnabled: false,
+    }),
     hidesTabBar: true,
   },
   PdfViewer: {
