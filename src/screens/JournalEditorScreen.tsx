@@ -5,6 +5,7 @@ import LoadingIndicator from '../components/common/LoadingIndicator';
 import EntryForm from '../components/journal/editor/EntryForm';
 import JournalBoundary from '../components/journal/JournalBoundary';
 import { findEntrySpecies } from '../domain/journal/entrySpecies';
+import { useEntryFormKey } from '../hooks/useEntryFormKey';
 import { useSpeciesIndex } from '../hooks/useSpeciesIndex';
 import {
   findOriginEditorIndex,
@@ -23,10 +24,11 @@ export default function JournalEditorScreen({
   const [originIndex] = useState(() =>
     findOriginEditorIndex({ navigation, route }),
   );
+  const formKey = useEntryFormKey(entryId);
   const indexQuery = useSpeciesIndex();
   const species = findEntrySpecies(indexQuery.data, params.speciesId);
 
-  // An entry has one editor at a time, so a result goes to the editor that asked for it.
+  // A stack has one editor per entry, so a result goes to the editor that asked for it.
   useLayoutEffect(() => {
     if (originIndex >= 0) {
       returnToEditor(navigation, originIndex, params);
@@ -39,6 +41,7 @@ export default function JournalEditorScreen({
   return (
     <JournalBoundary>
       <EntryForm
+        key={formKey}
         entryId={entryId}
         species={species}
         observation={params.observation}

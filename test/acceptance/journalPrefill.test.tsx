@@ -1,5 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { createTestEntry } from '../factories/journalEntry';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import {
+  createTestEntry,
+  createTestEntryWithPhotos,
+} from '../factories/journalEntry';
+import { createStoredValues } from '../factories/storedValues';
 import {
   enterText,
   openStoredEntry,
@@ -12,6 +16,7 @@ import {
   pressButton,
   renderRoute,
 } from '../support/renderApp';
+import { createCandidate } from '../support/scanActions';
 
 describe('a new entry from a measured gallery photo of an earlier date', () => {
   const capturedAt = '2025-03-03T08:00:00+01:00';
@@ -94,14 +99,7 @@ describe('identifying the photo of an existing entry', () => {
   };
 
   async function identifyAfterEditing() {
-    mockHttp.onPost().reply(200, [
-      {
-        scientificName: 'Canis latrans',
-        name: 'Coyote',
-        confidence: 0.9,
-        reason: 'Oval print',
-      },
-    ]);
+    mockHttp.onPost().reply(200, [createCandidate('Canis latrans', 0.9)]);
     const device = await openStoredEntry(overrides);
     await enterText('Note', 'Typed before the scan');
     await pressButton('Open photo 1');
@@ -148,5 +146,30 @@ it('changes only the measurement of an existing entry after the ruler', async ()
   await submitEntryForm();
   expect(await readStoredEntries(device)).toEqual([
     { ...entry, printLengthMm: 55, updatedAt: expect.any(String) },
+  ]);
+});
+
+it('keeps an edit that another tab saved during the scan', async () => {
+  mockHttp.onPost().reply(200, [createCandidate('Canis latrans', 0.9)]);
+  const device = createTestDevice();
+  const entry = createTestEntryWithPhotos(device.fileSystem, ['photo content']);
+  await device.keyValueStorage.setMany(
+    createStoredValues({ journalEntries: [entry] }),
+  );
+  await renderRoute('JournalEditor', { entryId: entry.id }, device);
+  await pressButton('Open photo 1');
+  await pressButton('Identify');
+  await pressButton('Print');
+
+  await fireEventAsync.press(await screen.findByLabelText('Journal tab'));
+  await pressButton(/^Red Fox, 10 Apr/);
+  await enterText('Note', 'Saved in the Journal tab');
+  await submitEntryForm();
+
+  await fireEventAsync.press(await screen.findByLabelText('Animals tab'));
+  await pressButton('Save to journal: Coyote');
+  await submitEntryForm();
+  expect(await readStoredEntries(device)).toMatchObject([
+    { speciesId: 'canis-latrans', text: 'Saved in the Journal tab' },
   ]);
 });

@@ -102,6 +102,7 @@ describe('scan retry', () => {
     const [expireTimeout] = setTimeoutSpy.mock.calls.findLast(
       ([, delayMs]) => delayMs === 20000,
     );
+    setTimeoutSpy.mockRestore();
     await act(async () => expireTimeout());
     await pressButton('Retry');
     await screen.findByText('80%');

@@ -12,6 +12,7 @@ import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/metrics';
 import { FONTS } from '../../theme/typography';
 import { createThemedStyles, useTheme } from '../../theme/useTheme';
 import AppText from './AppText';
+import FieldError from './FieldError';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -45,11 +46,7 @@ export default function TextField({
           errorMessage !== undefined && styles.invalidInput,
         ]}
       />
-      {errorMessage ? (
-        <AppText role="alert" variant="detail" color="error">
-          {errorMessage}
-        </AppText>
-      ) : null}
+      <FieldError message={errorMessage} />
       {hint ? (
         <AppText variant="caption" color="secondaryText">
           {hint}

@@ -15,7 +15,7 @@ import Button from '../../common/Button';
 import Card from '../../common/Card';
 import Icon from '../../common/Icon';
 import IconButton from '../../common/IconButton';
-import FieldError from './FieldError';
+import FieldError from '../../common/FieldError';
 
 const FAILURE_MESSAGES: Partial<Record<GeolocationResult['status'], string>> = {
   denied: 'Location is off for Pugmark. You can save without a position.',

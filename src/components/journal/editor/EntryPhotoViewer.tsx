@@ -11,7 +11,7 @@ import ButtonRow from '../../common/ButtonRow';
 import FullScreenModal from '../../common/FullScreenModal';
 import IconButton from '../../common/IconButton';
 import ZoomablePhoto from '../../common/ZoomablePhoto';
-import FieldError from './FieldError';
+import FieldError from '../../common/FieldError';
 
 interface EntryPhotoViewerProps {
   entryId: string;

@@ -16,7 +16,7 @@ import type { JournalFormValues } from '../../../types/journal';
 import BottomSheet from '../../common/BottomSheet';
 import Chip from '../../common/Chip';
 import ChipGroup from '../../common/ChipGroup';
-import FieldError from './FieldError';
+import FieldError from '../../common/FieldError';
 
 export default function ObservedAtField(): ReactElement {
   const { DateTimePicker } = useDevice();

@@ -18,7 +18,7 @@ import Section from '../../common/Section';
 import Touchable from '../../common/Touchable';
 import CaptureTimeNotice from './CaptureTimeNotice';
 import EntryPhotoViewer from './EntryPhotoViewer';
-import FieldError from './FieldError';
+import FieldError from '../../common/FieldError';
 
 interface PhotosFieldProps {
   entryId: string;

@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 import type { EntrySpecies, JournalFormValues } from '../../../types/journal';
 import LinkCard from '../../common/LinkCard';
 import EntryThumbnail from '../EntryThumbnail';
-import FieldError from './FieldError';
+import FieldError from '../../common/FieldError';
 import SpeciesPicker from './SpeciesPicker';
 
 export default function SpeciesField(): ReactElement {

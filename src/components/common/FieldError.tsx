@@ -1,6 +1,6 @@
-/** The validation message of a field that is not a text input. */
+/** The error message below a form field. */
 import type { ReactElement } from 'react';
-import AppText from '../../common/AppText';
+import AppText from './AppText';
 
 interface FieldErrorProps {
   message: string | undefined;
@@ -10,7 +10,7 @@ export default function FieldError({
   message,
 }: FieldErrorProps): ReactElement | null {
   return message ? (
-    <AppText role="alert" variant="detail" color="error">
+    <AppText role="alert" aria-live="polite" variant="detail" color="error">
       {message}
     </AppText>
   ) : null;
