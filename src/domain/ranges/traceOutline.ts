@@ -1,6 +1,5 @@
 /** Converts grid cells to smoothed GeoJSON outlines. */
 import { polygonSmooth } from '@turf/polygon-smooth';
-import { blur2 } from 'd3-array';
 import { contours } from 'd3-contour';
 import type { MultiPolygon, Position } from 'geojson';
 import type { CellRun } from '../../types/speciesRange';
@@ -12,7 +11,7 @@ import {
 } from './cellGrid';
 
 interface Raster {
-  data: Float32Array;
+  samples: number[];
   width: number;
   height: number;
   samplesPerCell: number;
@@ -23,9 +22,10 @@ interface Raster {
 /** A range with a larger extent is traced at half resolution, which bounds the tracing time. */
 const MAX_FULL_RESOLUTION_CELL_COUNT = 20000;
 const PADDING_SAMPLES = 3;
-const BLUR_RADIUS_CELLS = 1;
-const CONTOUR_THRESHOLD = 0.45;
-const ISOLATED_CELL_GAIN = 1.3;
+/** Below 0.5, so that the contour starts slightly outside the cells before smoothing shrinks it. */
+const CONTOUR_THRESHOLD = 0.4;
+/** A ring with at most this many points encloses about three by three samples. */
+const MAX_SMALL_RING_POINT_COUNT = 13;
 const COORDINATE_PRECISION = 100;
 
 function rasterizeRuns(runs: readonly CellRun[]): Raster {
@@ -40,7 +40,7 @@ function rasterizeRuns(runs: readonly CellRun[]): Raster {
   }
   const width = getEndSample(endColumn - firstColumn) + PADDING_SAMPLES;
   const height = getEndSample(endRow - firstRow) + PADDING_SAMPLES;
-  const data = new Float32Array(width * height);
+  const samples = new Array<number>(width * height).fill(0);
   for (const { row, column, length } of runs) {
     // A run that reaches the antimeridian extends into the padding, so that it is cut straight.
     const startX = column === 0 ? 0 : getStartSample(column - firstColumn);
@@ -50,20 +50,39 @@ function rasterizeRuns(runs: readonly CellRun[]): Raster {
         : getEndSample(column + length - firstColumn);
     const endY = getEndSample(row + 1 - firstRow);
     for (let y = getStartSample(row - firstRow); y < endY; y++) {
-      data.fill(1, y * width + startX, y * width + endX);
+      const startIndex = y * width + startX;
+      // One-sample gaps are filled, because each hole costs d3-contour a point-in-polygon search.
+      const gapLength = startX >= 2 && samples[startIndex - 2] === 1 ? 1 : 0;
+      samples.fill(1, startIndex - gapLength, y * width + endX);
     }
   }
-  return { data, width, height, samplesPerCell, firstRow, firstColumn };
+  return { samples, width, height, samplesPerCell, firstRow, firstColumn };
 }
 
-/** Occupied samples that blur below the threshold are lifted above it, so small islands survive. */
-function blurRaster({ data, width, height, samplesPerCell }: Raster): number[] {
-  const blurred = data.slice();
-  blur2({ data: blurred, width, height }, BLUR_RADIUS_CELLS * samplesPerCell);
-  return Array.from(blurred, (value, index) =>
-    data[index] && value < CONTOUR_THRESHOLD
-      ? CONTOUR_THRESHOLD + (CONTOUR_THRESHOLD - value) * ISOLATED_CELL_GAIN
-      : value,
+function isSmallRing(ring: Position[]): boolean {
+  return ring.length <= MAX_SMALL_RING_POINT_COUNT;
+}
+
+/** Replaces each point of a closed ring with the mean of itself and its two neighbors. */
+function applyMovingAverage(ring: Position[]): Position[] {
+  const pointCount = ring.length - 1;
+  return ring.map((point, index) => {
+    const previous = ring[(index + pointCount - 1) % pointCount];
+    const next = ring[(index + 1) % pointCount];
+    return [
+      (previous[0] + point[0] + next[0]) / 3,
+      (previous[1] + point[1] + next[1]) / 3,
+    ];
+  });
+}
+
+/** Removes aliasing and small holes. A small island is not averaged, which would collapse it. */
+function denoisePolygon([exterior, ...holes]: Position[][]): Position[][] {
+  if (isSmallRing(exterior)) {
+    return [exterior];
+  }
+  return [exterior, ...holes.filter(hole => !isSmallRing(hole))].map(ring =>
+    applyMovingAverage(applyMovingAverage(ring)),
   );
 }
 
@@ -84,11 +103,15 @@ function convertToPosition([x, y]: Position, raster: Raster): Position {
 
 export function traceOutline(runs: readonly CellRun[]): MultiPolygon {
   const raster = rasterizeRuns(runs);
-  const contour = contours()
+  const polygons = contours()
     .size([raster.width, raster.height])
-    .contour(blurRaster(raster), CONTOUR_THRESHOLD);
+    .contour(raster.samples, CONTOUR_THRESHOLD)
+    .coordinates.map(denoisePolygon);
   const iterations = raster.samplesPerCell < 1 ? 1 : 2;
-  const [{ geometry }] = polygonSmooth(contour, { iterations }).features;
+  const [{ geometry }] = polygonSmooth(
+    { type: 'MultiPolygon', coordinates: polygons },
+    { iterations },
+  ).features;
   return {
     type: 'MultiPolygon',
     coordinates: (geometry as MultiPolygon).coordinates.map(polygon =>

@@ -99,6 +99,16 @@ describe('traceOutline', () => {
     ).toBe(true);
   });
 
+  it('keeps the middle of a strip that is one cell wide', () => {
+    const outline = traceOutline([{ row: 100, column: 300, length: 9 }]);
+    expect(
+      isInsideOutline(outline, [
+        getColumnLongitude(304.5),
+        getRowLatitude(100.5),
+      ]),
+    ).toBe(true);
+  });
+
   it('keeps a large hole', () => {
     const frame = [
       { west: 0, east: 20, south: 0, north: 5 },
