@@ -1,4 +1,4 @@
-/** Builds the species chunks: first page, index, names, taxa, details and families. */
+/** Builds the species chunks: first page, index, taxa, traits, details and families. */
 import { rollup } from 'd3-array';
 import { encodeTable } from '../../src/domain/catalog/columnarTable';
 import {
@@ -6,15 +6,33 @@ import {
   getFamilyChunkName,
   SPECIES_CHUNK_NAMES,
   summaryColumnsSchema,
+  traitColumnsSchema,
 } from '../../src/domain/species/speciesChunks';
+import { createSpeciesTraits } from '../../src/domain/tracks/speciesTraits';
 import { speciesDetailsSchema } from '../../src/types/speciesProfile';
 import { buildRowShards } from '../buildRowShards';
 import type { ChunkMap, ContentSource } from '../content/contentSource';
+import { loadFootprintRecords } from '../tracks/loadFootprintRecords';
+import { loadTaxonFootprints } from '../tracks/loadTaxonFootprints';
 import { loadSpeciesEntries } from './loadSpeciesEntries';
 import { loadTaxonGroups } from './loadTaxonGroups';
 
 const FIRST_PAGE_SIZE = 30;
 const SUMMARY_COLUMNS = summaryColumnsSchema.keyof().options;
+
+function buildTraitsChunk(source: ContentSource): unknown {
+  const entries = source.loadOnce(loadSpeciesEntries);
+  const indexesById = new Map(entries.map(({ id }, index) => [id, index]));
+  const rows = createSpeciesTraits(
+    entries,
+    [...source.loadOnce(loadFootprintRecords).values()],
+    source.loadOnce(loadTaxonFootprints),
+  ).map(traits => ({
+    ...traits,
+    speciesIndex: indexesById.get(traits.species.id),
+  }));
+  return encodeTable(rows, traitColumnsSchema.keyof().options);
+}
 
 export function buildSpeciesChunks(source: ContentSource): ChunkMap {
   const entries = source.loadOnce(loadSpeciesEntries);
@@ -49,6 +67,7 @@ export function buildSpeciesChunks(source: ContentSource): ChunkMap {
       synonyms: encodeTable(synonyms, ['synonym', 'speciesId']),
       groups: encodeTable(groupNames, ['taxon', 'commonName']),
     },
+    [SPECIES_CHUNK_NAMES.traits]: buildTraitsChunk(source),
     ...buildRowShards(
       SPECIES_CHUNK_NAMES.detailsPrefix,
       entries,

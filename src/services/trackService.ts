@@ -1,6 +1,9 @@
-/** Reads footprint records, taxon footprints and similar species from the catalog. */
+/** Reads footprint records, taxon footprints, similar species and the trait table from the catalog. */
 import { z } from 'zod';
-import { createSpeciesTraits } from '../domain/tracks/speciesTraits';
+import {
+  SPECIES_CHUNK_NAMES,
+  traitColumnsSchema,
+} from '../domain/species/speciesChunks';
 import {
   getRecordChunkName,
   RECORD_CHUNK_NAMES,
@@ -82,13 +85,17 @@ export function loadSimilarSpeciesPairs(
   );
 }
 
+/** Sorted by common name. */
 export async function loadSpeciesTraits(
   catalog: Catalog,
 ): Promise<SpeciesTraits[]> {
-  const [index, records, taxonFootprints] = await Promise.all([
+  const [{ species }, columns] = await Promise.all([
     loadSpeciesIndex(catalog),
-    loadAllRecords(catalog),
-    loadTaxonFootprints(catalog),
+    catalog.loadChunk(SPECIES_CHUNK_NAMES.traits, traitColumnsSchema),
   ]);
-  return createSpeciesTraits(index.species, records, taxonFootprints);
+  return columns.speciesIndex.map((speciesIndex, rowIndex) => ({
+    species: species[speciesIndex],
+    toeCounts: columns.toeCounts[rowIndex],
+    clawAnswers: columns.clawAnswers[rowIndex],
+  }));
 }

@@ -5,7 +5,8 @@ import type { Diet, SpeciesSummary, SpeciesType } from './species';
 export const SIZE_CLASSES = ['tiny', 'small', 'medium', 'large'] as const;
 export type SizeClass = (typeof SIZE_CLASSES)[number];
 
-export type ClawAnswer = 'yes' | 'no' | 'unknown';
+export const CLAW_ANSWERS = ['yes', 'no', 'unknown'] as const;
+export type ClawAnswer = (typeof CLAW_ANSWERS)[number];
 
 /** An absent field is a skipped step. */
 export interface TraitQuery {

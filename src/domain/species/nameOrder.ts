@@ -1,4 +1,6 @@
-/** The alphabetical order of common names, without Intl, which is slow on Hermes. */
+/** The alphabetical order of common names, independent of locale. */
+import { sort } from 'd3-array';
+
 const IGNORED_CHARACTER_PATTERN = /[\u0300-\u036f'’ʻ.]/g;
 
 /** Ignores case, accents and apostrophes. */
@@ -13,11 +15,5 @@ function getNameSortKey(name: string): string {
 export function sortByCommonName<Item extends { commonName: string }>(
   items: readonly Item[],
 ): Item[] {
-  return items
-    .map(item => ({ item, key: getNameSortKey(item.commonName) }))
-    .sort(
-      (first, second) =>
-        Number(first.key > second.key) - Number(first.key < second.key),
-    )
-    .map(({ item }) => item);
+  return sort(items, item => getNameSortKey(item.commonName));
 }

@@ -11,6 +11,7 @@ import {
   type SpeciesSummary,
 } from '../../types/species';
 import { familyProfileSchema } from '../../types/speciesProfile';
+import { CLAW_ANSWERS } from '../../types/traitQuery';
 import {
   createColumnSchema,
   hasEqualColumnLengths,
@@ -22,6 +23,7 @@ export const SPECIES_CHUNK_NAMES = {
   firstPage: 'species/first-page',
   index: 'species/index',
   taxa: 'species/taxa',
+  traits: 'species/traits',
   detailsPrefix: 'species/details',
 } as const;
 
@@ -103,5 +105,15 @@ export const taxaChunkSchema = z.object({
   groups: z.object({ taxon: textColumn, commonName: textColumn }),
 });
 export type TaxaChunk = z.infer<typeof taxaChunkSchema>;
+
+/** Quick identify's table, sorted by common name. `speciesIndex` refers to `SpeciesIndex.species`. */
+export const traitColumnsSchema = z.object({
+  speciesIndex: z.custom<number[]>(
+    values => Array.isArray(values) && values.every(Number.isInteger),
+    'expected an array of integers',
+  ),
+  toeCounts: createColumnSchema(z.int().array().array()),
+  clawAnswers: createColumnSchema(z.enum(CLAW_ANSWERS).array().array()),
+});
 
 export const familyChunkSchema = z.record(z.string(), familyProfileSchema);

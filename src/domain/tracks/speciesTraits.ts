@@ -1,4 +1,4 @@
-/** Prepares the name-ordered trait table that Quick identify scores. */
+/** Builds the name-ordered trait table that Quick identify scores. It runs at publish time. */
 import type {
   ClawFrequency,
   FootprintRecord,

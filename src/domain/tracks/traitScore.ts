@@ -92,7 +92,10 @@ export function rankSpeciesByTraits(
 ): TraitMatch[] {
   const predicates = createPredicates(query);
   // All scores share one denominator, so grouping by miss count replaces a sort.
-  const matchesByMissCount: TraitMatch[][] = [];
+  const matchesByMissCount = Array.from(
+    { length: predicates.length + 1 },
+    (): TraitMatch[] => [],
+  );
   for (const traits of speciesTraits) {
     let matchedTraitCount = 0;
     for (let index = 0; index < predicates.length; index++) {
@@ -100,15 +103,11 @@ export function rankSpeciesByTraits(
     }
     if (matchedTraitCount > 0 || predicates.length === 0) {
       const missCount = predicates.length - matchedTraitCount;
-      matchesByMissCount[missCount] ??= [];
       matchesByMissCount[missCount].push({
         species: traits.species,
         matchedTraitCount,
       });
     }
   }
-  return matchesByMissCount.reduce(
-    (matches, group) => matches.concat(group),
-    [],
-  );
+  return matchesByMissCount.reduce((matches, group) => matches.concat(group));
 }

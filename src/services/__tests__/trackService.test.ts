@@ -1,7 +1,9 @@
 /** Tests the coverage of the bundled track content, and Quick identify on it. */
 import { openBundledCatalog } from '../../../test/support/bundledCatalog';
+import { sortByCommonName } from '../../domain/species/nameOrder';
 import { rankSpeciesByTraits } from '../../domain/tracks/traitScore';
 import { CONTINENTS } from '../../types/geography';
+import { loadSpeciesIndex } from '../speciesService';
 import {
   loadFootprintCandidates,
   loadSimilarSpeciesPairs,
@@ -67,6 +69,14 @@ describe('bundled footprint records', () => {
 });
 
 describe('loadSpeciesTraits', () => {
+  it('lists every species in name order', async () => {
+    const { species } = await loadSpeciesIndex(catalog);
+    const speciesTraits = await loadSpeciesTraits(catalog);
+    expect(speciesTraits.map(traits => traits.species.id)).toEqual(
+      sortByCommonName(species).map(({ id }) => id),
+    );
+  });
+
   it('fully matches the lion, leopard and cougar as large carnivorous mammals', async () => {
     const query = { type: 'mammal', sizeClass: 'large', diet: 'carnivore' };
     const fullMatchIds = rankSpeciesByTraits(
