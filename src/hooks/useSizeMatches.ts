@@ -3,19 +3,16 @@ import { useMemo } from 'react';
 import type { Observation } from '../types/observation';
 import { useFootprintRanking } from './useFootprintRanking';
 
-export function useSizeMatches(
-  {
-    printLengthMm: lengthMm,
-    printWidthMm: widthMm,
-    printUncertaintyMm: uncertaintyMm,
-    gait,
-    substrate,
-  }: Observation,
-  maxResults: number,
-): ReturnType<typeof useFootprintRanking> {
+export function useSizeMatches({
+  printLengthMm: lengthMm,
+  printWidthMm: widthMm,
+  printUncertaintyMm: uncertaintyMm,
+  gait,
+  substrate,
+}: Observation): ReturnType<typeof useFootprintRanking> {
   const query = useMemo(
     () => ({ lengthMm, widthMm, uncertaintyMm, gait, substrate }),
     [lengthMm, widthMm, uncertaintyMm, gait, substrate],
   );
-  return useFootprintRanking(query, { maxResults });
+  return useFootprintRanking(query, { maxResults: Infinity });
 }

@@ -1,16 +1,21 @@
 /** The ruler's reading above the species that fit it at the selected location. */
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import Button from '../components/common/Button';
 import KeyFigurePanel, {
   type KeyFigure,
 } from '../components/common/KeyFigurePanel';
-import LinkCard from '../components/common/LinkCard';
 import LocationBar from '../components/common/LocationBar';
 import QueryBoundary from '../components/common/QueryBoundary';
 import ScrollScreen from '../components/common/ScrollScreen';
+import SegmentedControl from '../components/common/SegmentedControl';
 import CalibrationWarning from '../components/ruler/CalibrationWarning';
 import FootprintMatchCard from '../components/tracks/FootprintMatchCard';
 import { formatReading } from '../domain/ruler/readings';
+import {
+  FOOT_TYPE_OPTIONS,
+  listTopMatches,
+  type FootTypeFilter,
+} from '../domain/ruler/sizeMatches';
 import { useSetting } from '../hooks/useSettings';
 import { useSizeMatches } from '../hooks/useSizeMatches';
 import type { ScreenProps } from '../navigation/types';
@@ -18,15 +23,14 @@ import type { FootprintMatch } from '../types/footprint';
 import { UNIDENTIFIED_SPECIES_ID } from '../types/journal';
 import type { Reading } from '../types/ruler';
 
-const MATCH_COUNT = 8;
-
 export default function RulerMatchesScreen({
   navigation,
   route,
 }: ScreenProps<'RulerMatches'>): ReactElement {
   const { observation, readings } = route.params;
   const unitSystem = useSetting('unitSystem');
-  const { matches, catalogQuery } = useSizeMatches(observation, MATCH_COUNT);
+  const { matches, catalogQuery } = useSizeMatches(observation);
+  const [footType, setFootType] = useState<FootTypeFilter>('all');
 
   function createFigure(label: string, reading: Reading): KeyFigure {
     const { valueText, uncertaintyText } = formatReading(reading, unitSystem);
@@ -59,7 +63,14 @@ export default function RulerMatchesScreen({
   }
 
   return (
-    <ScrollScreen>
+    <ScrollScreen
+      footer={
+        <Button
+          label="Refine in the print key"
+          onPress={() => navigation.push('FootprintKey', { observation })}
+        />
+      }
+    >
       <KeyFigurePanel
         figures={[
           createFigure('Length', readings.length),
@@ -67,15 +78,15 @@ export default function RulerMatchesScreen({
         ]}
       />
       <CalibrationWarning measurement={readings} />
-      <LinkCard
-        icon="key-variant"
-        title="Refine in the print key"
-        subtitle="Many animals share a size. Shape and toes narrow it down."
-        onPress={() => navigation.push('FootprintKey', { observation })}
-      />
       <LocationBar />
+      <SegmentedControl
+        label="Kind of print"
+        options={FOOT_TYPE_OPTIONS}
+        value={footType}
+        onChange={setFootType}
+      />
       <QueryBoundary query={catalogQuery}>
-        {() => matches.map(renderMatch)}
+        {() => listTopMatches(matches, footType).map(renderMatch)}
       </QueryBoundary>
       <Button
         label="Save as unidentified animal"

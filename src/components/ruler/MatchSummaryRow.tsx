@@ -1,5 +1,6 @@
 /** Names the species that best fit the reading, and opens the full ranking. */
 import type { ReactElement } from 'react';
+import { summarizeMatches } from '../../domain/ruler/sizeMatches';
 import { useSizeMatches } from '../../hooks/useSizeMatches';
 import type { Observation } from '../../types/observation';
 import PanelRow from './PanelRow';
@@ -9,20 +10,17 @@ interface MatchSummaryRowProps {
   onPress: () => void;
 }
 
-const MATCH_COUNT = 3;
-
 export default function MatchSummaryRow({
   observation,
   onPress,
 }: MatchSummaryRowProps): ReactElement {
-  const { matches } = useSizeMatches(observation, MATCH_COUNT);
-  const names = matches.map(({ species }) => species.commonName).join(', ');
+  const { matches } = useSizeMatches(observation);
   return (
     <PanelRow
       icon="paw"
       color="highlight"
       title="Animals that fit"
-      message={names || 'See the list'}
+      message={summarizeMatches(matches) || 'See the list'}
       onPress={onPress}
     />
   );

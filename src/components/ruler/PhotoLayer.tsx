@@ -1,18 +1,11 @@
 /** The photo and the lines between its marks, seen through an animated viewport. */
 import type { ReactElement } from 'react';
-import { Image, PixelRatio, StyleSheet } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  type DerivedValue,
-} from 'react-native-reanimated';
-import { useDevice } from '../../context/DependencyContext';
+import type { DerivedValue } from 'react-native-reanimated';
 import type { MarkSegment } from '../../domain/ruler/markSequence';
-import {
-  convertToScreen,
-  type PhotoViewport,
-} from '../../domain/ruler/photoViewport';
+import type { PhotoViewport } from '../../domain/ruler/photoViewport';
 import type { MarkDrag } from '../../hooks/useMarkDrag';
 import type { LocalImage } from '../../types/device';
+import ViewportImage from '../common/ViewportImage';
 import SegmentLine from './SegmentLine';
 
 export interface PhotoLayerProps {
@@ -28,27 +21,9 @@ export default function PhotoLayer({
   livePixels,
   viewport,
 }: PhotoLayerProps): ReactElement {
-  const { fileSystem } = useDevice();
-  // An image is decoded at its layout size, so one photo pixel gets one device pixel.
-  const pixelRatio = PixelRatio.get();
-  const layoutSize = {
-    width: photo.width / pixelRatio,
-    height: photo.height / pixelRatio,
-  };
-  const transformStyle = useAnimatedStyle(() => {
-    const { x, y } = convertToScreen({ x: 0, y: 0 }, viewport.get());
-    const scale = viewport.get().pointsPerPixel * pixelRatio;
-    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
-  });
   return (
     <>
-      <Animated.View style={[styles.photo, layoutSize, transformStyle]}>
-        <Image
-          accessibilityIgnoresInvertColors
-          source={{ uri: fileSystem.getFileUri(photo.path) }}
-          style={layoutSize}
-        />
-      </Animated.View>
+      <ViewportImage photo={photo} viewport={viewport} />
       {segments.map(segment => (
         <SegmentLine
           key={`${segment.startIndex}-${segment.endIndex}`}
@@ -60,7 +35,3 @@ export default function PhotoLayer({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  photo: { position: 'absolute', left: 0, top: 0, transformOrigin: 'left top' },
-});

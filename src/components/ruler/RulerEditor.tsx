@@ -29,6 +29,8 @@ interface RulerEditorProps {
   ) => void;
 }
 
+const INITIAL_CANVAS_SIZE = { width: 1, height: 1 };
+
 export default function RulerEditor({
   observation,
   tiltDegrees,
@@ -39,7 +41,7 @@ export default function RulerEditor({
   const styles = useStyles();
   const { photo } = observation;
   const [canvasSize, handleCanvasLayout] = useLayoutSize();
-  const camera = usePhotoCamera(photo, canvasSize ?? photo);
+  const camera = usePhotoCamera(photo, canvasSize ?? INITIAL_CANVAS_SIZE);
   const ruler = useRuler(photo, tiltDegrees);
   const readings = getCompleteReadings(ruler.measurement);
   const measuredObservation = readings

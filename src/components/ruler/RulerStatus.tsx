@@ -27,7 +27,7 @@ interface RulerStatusProps {
 }
 
 /** The height does not follow the content, so the photo stays still from one mark to the next. */
-const BASE_HEIGHT = 150;
+const BASE_HEIGHT = 160;
 const TILT_WARNING_HEIGHT = MIN_TOUCH_SIZE + SPACING.sm;
 
 export default function RulerStatus({
