@@ -12,7 +12,7 @@ import {
 import type { ContentSource } from '../content/contentSource';
 import { listFileKeys, readJsonFile } from './drawingFiles';
 
-const SUBDIRECTORY = 'drawings/footprints';
+export const FORMS_DIRECTORY = 'drawings/footprints';
 
 const partSchema = footprintPartSchema.extend({
   outline: z
@@ -43,10 +43,10 @@ export function loadFootprintForms(
   source: ContentSource,
 ): ReadonlyMap<string, FootprintForm> {
   return new Map(
-    listFileKeys(source, SUBDIRECTORY, '.json').map(key => {
+    listFileKeys(source, FORMS_DIRECTORY, '.json').map(key => {
       const form = readJsonFile(
         source,
-        `${SUBDIRECTORY}/${key}.json`,
+        `${FORMS_DIRECTORY}/${key}.json`,
         formFileSchema,
       );
       return [key, { key, ...form, front: form.front ?? form.hind }];

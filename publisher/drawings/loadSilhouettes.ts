@@ -1,5 +1,6 @@
 /** Resolves the silhouette of a species from content/silhouettes.csv. */
 import { z } from 'zod';
+import { getGenus } from '../../src/domain/species/taxonLookup';
 import type { SpeciesSummary } from '../../src/types/species';
 import { assertNoIssues, ContentError } from '../content/ContentError';
 import type { ContentSource } from '../content/contentSource';
@@ -22,7 +23,7 @@ type Taxonomy = Pick<
 
 interface SilhouetteTable {
   rows: readonly SilhouetteRow[];
-  /** The most specific taxon wins: species, genus, family, order, then type. */
+  /** Matches the most specific taxon: species, genus, family, order, then type. */
   resolveKey(taxonomy: Taxonomy): string;
 }
 
@@ -37,8 +38,13 @@ export function loadSilhouettes(source: ContentSource): SilhouetteTable {
     order,
     type,
   }: Taxonomy): string {
-    const [genus] = scientificName.split(' ');
-    const taxa = [scientificName, genus, family, order, type];
+    const taxa = [
+      scientificName,
+      getGenus(scientificName),
+      family,
+      order,
+      type,
+    ];
     const row = taxa
       .map(taxon => rowsByTaxon.get(taxon.toLowerCase()))
       .find(Boolean);

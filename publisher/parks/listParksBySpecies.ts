@@ -1,6 +1,6 @@
 /** Inverts the parks' species lists for the species page's "Where to see it". */
 import type { SpeciesParksRow } from '../../src/domain/parks/parkChunks';
-import { isSuitedToCoastPosition } from '../../src/domain/parks/parkSpecies';
+import { isCompatibleWithCoastPosition } from '../../src/domain/parks/parkSpecies';
 import type { Park } from '../../src/types/park';
 import type { SpeciesSummary } from '../../src/types/species';
 import type { RangeContent } from '../ranges/loadRanges';
@@ -47,7 +47,9 @@ export function listParksBySpecies(
     const likelySpecies = ranges
       .listSpeciesIdsAt(park)
       .flatMap(id => speciesById.get(id) ?? [])
-      .filter(species => isSuitedToCoastPosition(species, park.coastPosition));
+      .filter(species =>
+        isCompatibleWithCoastPosition(species, park.coastPosition),
+      );
     for (const { id } of likelySpecies) {
       const row = rowsBySpeciesId.get(id);
       if (

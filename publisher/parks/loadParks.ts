@@ -98,6 +98,7 @@ export function loadParks(source: ContentSource): ParkRecord[] {
         ...(otherNamesByCountry.get(row.country) ?? []),
       ],
       isFeatured: featuredRow !== undefined,
+      isPositionApproximate: row.sources.includes('model-written'),
       isWorldHeritageSite: row.unescoId !== null,
       description: featuredRow?.description ?? composeParkDescription(row),
       speciesIds: resolveSpeciesIds(featuredRow?.scientificNames ?? []),

@@ -46,6 +46,7 @@ export const parkRowSchema = z.object({
   phone: createNullableCell(phoneNumberSchema),
   email: createNullableCell(z.email()),
   wikipediaUrl: createNullableCell(webUrlSchema),
+  sources: textListCell,
 });
 export type ParkRow = CsvRow<z.output<typeof parkRowSchema>>;
 

@@ -11,8 +11,8 @@ import { encodeDeltas } from '../../src/domain/ranges/runEncoding';
 const MIN_POINT_WEIGHT = 0.03;
 const ISLAND_POINT_FRACTIONS = [0.2, 0.4, 0.6, 0.8];
 
-/** Pins a few points of a closed arc, so that a small island does not collapse to nothing. */
-function pinIslandPoints(arc: number[][]): void {
+/** Exempts a few points of a closed arc from simplification, which would remove a small island. */
+function preserveIslandPoints(arc: number[][]): void {
   const [firstX, firstY] = arc[0];
   const [lastX, lastY] = arc[arc.length - 1];
   if (firstX === lastX && firstY === lastY) {
@@ -28,7 +28,7 @@ function loadCountryRings(): Position[][] {
       readFileSync(require.resolve('world-atlas/countries-50m.json'), 'utf8'),
     ),
   );
-  topology.arcs.forEach(pinIslandPoints);
+  topology.arcs.forEach(preserveIslandPoints);
   const simplified = simplify(topology, MIN_POINT_WEIGHT);
 
   // This projection maps degrees to themselves, and splits polygons at the antimeridian.

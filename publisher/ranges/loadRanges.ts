@@ -36,9 +36,7 @@ import {
 export interface RangeContent {
   /** In index order. Domestic animals have no range. */
   rangesBySpeciesId: ReadonlyMap<string, ResolvedRange>;
-  /** Never true on the evidence of a continent or a large country alone. */
-  isInRange(speciesId: string, coordinates: Coordinates): boolean;
-  /** The species for which `isInRange` is true, in index order. */
+  /** In index order. Omits a species known only by continent or large country. */
   listSpeciesIdsAt(coordinates: Coordinates): string[];
   getRange(speciesId: string): SpeciesRange | null;
 }
@@ -140,11 +138,6 @@ export function loadRanges(source: ContentSource): RangeContent {
 
   return {
     rangesBySpeciesId,
-    isInRange(speciesId: string, coordinates: Coordinates): boolean {
-      const { row, column } = findCell(coordinates);
-      const runs = rangesBySpeciesId.get(speciesId)?.presenceCells ?? [];
-      return runs.some(run => run.row === row && isColumnInRun(column, run));
-    },
     listSpeciesIdsAt(coordinates: Coordinates): string[] {
       const { row, column } = findCell(coordinates);
       return (presenceRunsByRow.get(row) ?? [])

@@ -19,7 +19,7 @@ interface BodySample {
 
 const MIN_SAMPLE_COUNT = 4;
 const MAX_RATIO_TO_MEDIAN = 5;
-/** A family can hold several body forms, such as limbless skinks, so a similar relative clears an outlier. */
+/** An outlier within this ratio of one relative is accepted, as among limbless skinks. */
 const MAX_RATIO_TO_RELATIVE = 3;
 
 function getGeometricMean({ min, max }: Figure): number | null {

@@ -1,4 +1,4 @@
-/** Merges a species row with its full profile, and records which facts are model-written. */
+/** Merges a species row with its full profile, and records which fields are model-written. */
 import { CONTINENTS } from '../../src/types/geography';
 import type { CsvRow } from '../content/readCsvTable';
 import type { ProfileRow, SpeciesRow } from './speciesRowSchemas';
@@ -15,43 +15,43 @@ export interface SpeciesRecord extends SpeciesRow {
 }
 
 /** A cited status or range takes precedence. A profile's range replaces a single cited figure. */
-function getModelWrittenFacts(
+function getModelWrittenFields(
   species: SpeciesRow,
   profile: ProfileRow,
 ): Partial<SpeciesRecord> {
-  const facts: Partial<SpeciesRecord> = {};
+  const fields: Partial<SpeciesRecord> = {};
   if (profile.diet !== null && profile.diet !== species.diet) {
-    facts.diet = profile.diet;
-    facts.dietSource = 'model-written';
+    fields.diet = profile.diet;
+    fields.dietSource = 'model-written';
   }
   if (profile.iucnStatus !== null && species.iucnStatus === null) {
-    facts.iucnStatus = profile.iucnStatus;
-    facts.iucnSource = 'model-written';
+    fields.iucnStatus = profile.iucnStatus;
+    fields.iucnSource = 'model-written';
   }
   if (profile.sizeMaxCm !== null && species.sizeKind !== 'range') {
-    facts.sizeMinCm = profile.sizeMinCm;
-    facts.sizeMaxCm = profile.sizeMaxCm;
-    facts.sizeMeasure = profile.sizeMeasure;
-    facts.sizeKind = 'range';
-    facts.sizeSource = 'model-written';
+    fields.sizeMinCm = profile.sizeMinCm;
+    fields.sizeMaxCm = profile.sizeMaxCm;
+    fields.sizeMeasure = profile.sizeMeasure;
+    fields.sizeKind = 'range';
+    fields.sizeSource = 'model-written';
   }
   if (profile.weightMaxKg !== null && species.weightKind !== 'range') {
-    facts.weightMinKg = profile.weightMinKg;
-    facts.weightMaxKg = profile.weightMaxKg;
-    facts.weightKind = 'range';
-    facts.weightSource = 'model-written';
-    facts.weightRow = profile;
+    fields.weightMinKg = profile.weightMinKg;
+    fields.weightMaxKg = profile.weightMaxKg;
+    fields.weightKind = 'range';
+    fields.weightSource = 'model-written';
+    fields.weightRow = profile;
   }
   const isDistributionExtended =
     profile.countries.some(code => !species.countries.includes(code)) ||
     profile.continents.some(name => !species.continents.includes(name));
   if (isDistributionExtended) {
-    facts.distributionSources = [
+    fields.distributionSources = [
       ...species.distributionSources,
       'model-written',
     ];
   }
-  return facts;
+  return fields;
 }
 
 export function mergeSpeciesRecord(
@@ -73,6 +73,6 @@ export function mergeSpeciesRecord(
     trackingTips: profile?.trackingTips ?? null,
     safety: profile?.safety ?? null,
     weightRow: species,
-    ...(profile && getModelWrittenFacts(species, profile)),
+    ...(profile && getModelWrittenFields(species, profile)),
   };
 }

@@ -42,7 +42,7 @@ const taxonCell = z
   .regex(/^[A-Z][a-z]+$/, 'expected one capitalized word');
 
 /** Columns that both a species row and its full profile can fill. */
-const factColumns = {
+const sharedColumns = {
   diet: createNullableCell(createEnumCell(DIETS)),
   habitat: createNullableCell(createEnumCell(HABITATS)),
   iucnStatus: createNullableCell(createEnumCell(IUCN_STATUSES)),
@@ -80,7 +80,7 @@ export const speciesRowSchema = z.object({
   ),
   taxonomySource: sourceCell,
   isDomestic: booleanCell,
-  ...factColumns,
+  ...sharedColumns,
   dietSource: nullableSourceCell,
   iucnSource: nullableSourceCell,
   distributionSources: createListCell(sourceCell),
@@ -103,7 +103,7 @@ export type SpeciesRow = CsvRow<z.output<typeof speciesRowSchema>>;
 
 export const profileRowSchema = z.object({
   scientificName: textCell,
-  ...factColumns,
+  ...sharedColumns,
   groupName: nullableTextCell,
   prominence: numberCell.pipe(z.int().min(1).max(MAX_PROMINENCE)),
   description: textCell,

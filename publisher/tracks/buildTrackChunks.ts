@@ -1,4 +1,5 @@
 /** Builds the catalog chunks of footprint records, taxon footprints and similar species. */
+import { getGenus } from '../../src/domain/species/taxonLookup';
 import {
   getRecordChunkName,
   RECORD_CHUNK_NAMES,
@@ -8,9 +9,12 @@ import {
 import { assertNoIssues, type ContentIssue } from '../content/ContentError';
 import type { ChunkMap, ContentSource } from '../content/contentSource';
 import { checkLinkedColumn } from '../content/rowIssues';
-import { loadFootprintForms } from '../drawings/loadFootprintForms';
+import {
+  FORMS_DIRECTORY,
+  loadFootprintForms,
+} from '../drawings/loadFootprintForms';
 import { loadSpecies, SPECIES_FILE_NAME } from '../species/loadSpecies';
-import { FORMS_DIRECTORY, loadFootprintRecords } from './loadFootprintRecords';
+import { loadFootprintRecords } from './loadFootprintRecords';
 import { loadSimilarSpecies } from './loadSimilarSpecies';
 import { loadTaxonFootprints, loadTaxonRows } from './loadTaxonFootprints';
 
@@ -23,7 +27,7 @@ function checkTaxonLinks(source: ContentSource): ContentIssue[] {
     source
       .loadOnce(loadSpecies)
       .species.flatMap(({ scientificName, family, order }) => [
-        scientificName.split(' ')[0],
+        getGenus(scientificName),
         family,
         order,
       ]),

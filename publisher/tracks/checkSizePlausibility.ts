@@ -5,14 +5,14 @@ import { createRowIssue } from '../content/rowIssues';
 import type { SpeciesRecord } from '../species/loadSpecies';
 import type { FootprintRow } from './loadFootprintRows';
 
-type WeighedSpecies = Pick<
+type SpeciesWithWeight = Pick<
   SpeciesRecord,
   'family' | 'type' | 'weightMinKg' | 'weightMaxKg'
 >;
 
 interface SizeSample {
   row: FootprintRow;
-  species: WeighedSpecies;
+  species: SpeciesWithWeight;
   /** The geometric mean of the row's four bounds. */
   sizeMm: number;
   weightKg: number;
@@ -26,7 +26,7 @@ const COMPARISON_GROUPS = [
   { field: 'type', maxRatioToMedian: 3 },
 ] as const;
 
-/** One similar relative clears an outlier, such as a hare with feet adapted to snow. */
+/** An outlier within this ratio of one relative is accepted, as among hares adapted to snow. */
 const MAX_RATIO_TO_RELATIVE = 1.5;
 
 function isWithinRatio(first: number, second: number, ratio: number): boolean {
@@ -84,7 +84,7 @@ function checkSample(
 
 export function checkSizePlausibility(
   rows: readonly FootprintRow[],
-  speciesByName: ReadonlyMap<string, WeighedSpecies>,
+  speciesByName: ReadonlyMap<string, SpeciesWithWeight>,
 ): ContentIssue[] {
   const samples = rows.flatMap(row => {
     const species = speciesByName.get(row.scientificName);

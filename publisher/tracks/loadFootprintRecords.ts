@@ -3,7 +3,10 @@ import type { FootprintRecord, FootRecord } from '../../src/types/footprint';
 import { assertNoIssues } from '../content/ContentError';
 import type { ContentSource } from '../content/contentSource';
 import { checkLinkedColumn } from '../content/rowIssues';
-import { loadFootprintForms } from '../drawings/loadFootprintForms';
+import {
+  FORMS_DIRECTORY,
+  loadFootprintForms,
+} from '../drawings/loadFootprintForms';
 import { loadSpecies, SPECIES_FILE_NAME } from '../species/loadSpecies';
 import { checkSizePlausibility } from './checkSizePlausibility';
 import {
@@ -11,8 +14,6 @@ import {
   loadFootprintRows,
   type FootprintRow,
 } from './loadFootprintRows';
-
-export const FORMS_DIRECTORY = 'drawings/footprints';
 
 function createFootRecord(row: FootprintRow): FootRecord {
   return {

@@ -1,4 +1,4 @@
-/** Loads content/similar-species.csv: confusable pairs and the trait that decides each. */
+/** Loads content/similar-species.csv: confusable pairs and the diagnostic trait of each. */
 import { z } from 'zod';
 import type { SimilarSpeciesPair } from '../../src/types/footprint';
 import { assertNoIssues } from '../content/ContentError';

@@ -18,7 +18,7 @@ export interface FootprintKey
     'stepIndex' | 'setStepIndex' | 'setAnswer'
   > {
   query: FootprintQuery;
-  /** False until an answer can tell species apart; the substrate alone cannot. */
+  /** False until `query` has a field that affects the ranking; `substrate` alone does not. */
   isRankable: boolean;
   sizeInputs: SizeInputs;
   setSizeText: (dimensionName: DimensionName, text: string) => void;

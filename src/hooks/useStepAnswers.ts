@@ -5,7 +5,7 @@ export interface StepAnswers<Answers> {
   answers: Answers;
   stepIndex: number;
   setStepIndex: (stepIndex: number) => void;
-  /** A value advances to the next step; undefined clears the answer and stays. */
+  /** A value advances to the next step; undefined clears the answer and keeps `stepIndex`. */
   setAnswer: <Field extends keyof Answers>(
     field: Field,
     value: Answers[Field],

@@ -1,4 +1,4 @@
-/** Two or three species' footprints at one scale, with the traits that decide between them. */
+/** Two or three species' footprints at one scale, with their diagnostic traits. */
 import type { ReactElement } from 'react';
 import AppText from '../components/common/AppText';
 import Card from '../components/common/Card';

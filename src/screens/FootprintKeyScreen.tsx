@@ -1,4 +1,4 @@
-/** The footprint key: optional picture questions above a live ranking. */
+/** The footprint key: optional image questions above a live ranking. */
 import { useRef, type ReactElement } from 'react';
 import { View, type ScrollView } from 'react-native';
 import Button from '../components/common/Button';

@@ -14,9 +14,9 @@ import {
   rankSpeciesByTraits,
 } from '../domain/tracks/traitScore';
 import { formatCount } from '../domain/units/formatNumber';
+import { useOpenSpecies } from '../hooks/useOpenSpecies';
 import { useSpeciesTraits } from '../hooks/useSpeciesTraits';
 import type { ScreenProps } from '../navigation/types';
-import type { SpeciesSummary } from '../types/species';
 import type { TraitMatch } from '../types/traitQuery';
 
 function getRowKey(match: TraitMatch): string {
@@ -35,11 +35,7 @@ export default function TraitMatchesScreen({
   );
   const answeredText = formatCount(countAnsweredTraits(query), 'trait');
 
-  const handleSpeciesPress = useCallback(
-    (species: SpeciesSummary) =>
-      navigation.navigate('SpeciesDetail', { speciesId: species.id }),
-    [navigation],
-  );
+  const handleSpeciesPress = useOpenSpecies();
   const renderRow = useCallback(
     ({ species, matchedTraitCount }: TraitMatch) => (
       <SpeciesRow

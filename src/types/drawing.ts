@@ -60,7 +60,7 @@ export const footprintPartSchema = z.object({
 });
 export type FootprintPart = z.infer<typeof footprintPartSchema>;
 
-/** The print of one right foot, with the toes pointing up. */
+/** The footprint of one right foot, with the toes pointing up. */
 const footDrawingSchema = z.object({
   parts: z.array(footprintPartSchema),
   /** What length and width refer to: excludes claws, dewclaws and a raised hallux. */
@@ -84,7 +84,7 @@ export const gaitPatternSchema = z.object({
   description: z.string().min(1),
   /** The footprint form that illustrates the gait. */
   formKey: z.string(),
-  /** Distance from one foot's print to the next print of the same foot. */
+  /** Distance from one footprint to the next footprint of the same foot. */
   strideLength: z.number().positive(),
   hindFootLength: z.number().positive(),
   hasTailDrag: z.boolean(),
@@ -93,7 +93,7 @@ export const gaitPatternSchema = z.object({
       z.object({
         foot: footSchema,
         side: z.enum(['left', 'right']),
-        /** Center of the print; y is the offset from the center line, negative on the left. */
+        /** Center of the footprint; y is the offset from the center line, negative on the left. */
         x: z.number(),
         y: z.number(),
         /** Outward rotation from the direction of travel. */

@@ -9,7 +9,7 @@ import {
 } from './observation';
 import type { SpeciesSummary } from './species';
 
-/** The outline classes that a beginner can tell apart. */
+/** Coarse outline classes that need no tracking experience to distinguish. */
 export const FOOTPRINT_SHAPES = [
   'ovalPaw',
   'roundPaw',
@@ -109,7 +109,7 @@ export interface FootprintQuery {
   hasClaws?: boolean;
   lengthMm?: number;
   widthMm?: number;
-  /** The ± band of a ruler reading; it widens the size tolerance. */
+  /** The uncertainty of a ruler measurement. It widens the size tolerance. */
   uncertaintyMm?: number;
   gait?: Gait;
   substrate?: Substrate;

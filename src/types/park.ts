@@ -23,9 +23,11 @@ export interface ParkSummary extends Coordinates {
   name: string;
   country: string;
   continent: Continent;
-  /** Selects the drawn picture. It is not a statement about the park. */
+  /** Selects the placeholder image. It is an estimate, so no text displays it. */
   landscape: Landscape;
   isFeatured: boolean;
+  /** True when `lat` and `lon` are model-written. They are a center in either case, never an entrance. */
+  isPositionApproximate: boolean;
 }
 
 export interface ParkIndex {

@@ -25,7 +25,7 @@ function openRoute(name, params) {
   );
 }
 
-async function answerAsCoyote() {
+async function enterCoyoteAnswers() {
   await openRoute('FootprintKey', {});
   await pressControl('radio', 'Oval paw');
   await pressControl('radio', '4 toes');
@@ -49,7 +49,7 @@ async function findComparedNames() {
 
 describe('footprint key to journal, through Compare and the species page', () => {
   async function openEditorThroughSpeciesPage() {
-    await answerAsCoyote();
+    await enterCoyoteAnswers();
     await pressButton('Next');
     await pressControl('radio', /^Trot/);
     await pressButton('Compare');
@@ -82,34 +82,34 @@ describe('footprint key to journal, through Compare and the species page', () =>
 
 describe('footprint key', () => {
   it('ranks the species that fits first', async () => {
-    await answerAsCoyote();
+    await enterCoyoteAnswers();
     expect((await findMatchCards())[0]).toHaveAccessibleName(
       /^Coyote.*Fits: shape, toes, claws, length, width, place$/,
     );
   });
 
   it('ranks again as a size is typed', async () => {
-    await answerAsCoyote();
+    await enterCoyoteAnswers();
     fireEvent.changeText(screen.getByLabelText('Length'), '2 1/4 in');
     fireEvent.changeText(screen.getByLabelText('Width'), '1 1/2 in');
     expect((await findMatchCards())[0]).toHaveAccessibleName(/^Red Fox/);
   });
 
   it('states the recorded value of a mismatched trait', async () => {
-    await answerAsCoyote();
+    await enterCoyoteAnswers();
     expect(
       await screen.findByRole('button', { name: /^Grey Wolf/ }),
     ).toHaveAccessibleName(/Doesn’t fit: length \(approx\. 80–110\smm\)/);
   });
 
   it('appends matches on request', async () => {
-    await answerAsCoyote();
+    await enterCoyoteAnswers();
     await pressButton('Show more matches');
     expect(await findMatchCards()).toHaveLength(10);
   });
 
   it('shows an error for a size that cannot be parsed', async () => {
-    await answerAsCoyote();
+    await enterCoyoteAnswers();
     fireEvent.changeText(screen.getByLabelText('Length'), 'big');
     expect(
       await screen.findByRole('alert', { name: /^Enter one length/ }),
@@ -142,13 +142,13 @@ describe('footprint key', () => {
   });
 
   it('opens the editor for an unidentified animal', async () => {
-    await answerAsCoyote();
+    await enterCoyoteAnswers();
     await pressButton('Save as unidentified');
     expect(await screen.findByText('Unidentified animal')).toBeOnTheScreen();
   });
 
   it('compares the selected species', async () => {
-    await answerAsCoyote();
+    await enterCoyoteAnswers();
     await pressControl('checkbox', 'Compare Red Fox');
     await pressControl('checkbox', 'Compare Grey Wolf');
     await pressButton('Compare');
@@ -156,14 +156,14 @@ describe('footprint key', () => {
   });
 
   it('compares a single selected species with the best match', async () => {
-    await answerAsCoyote();
+    await enterCoyoteAnswers();
     await pressControl('checkbox', 'Compare Grey Wolf');
     await pressButton('Compare');
     expect(await findComparedNames()).toEqual(['Grey Wolf', 'Coyote']);
   });
 
   it('deselects the earliest species when a fourth is selected', async () => {
-    await answerAsCoyote();
+    await enterCoyoteAnswers();
     for (const name of ['Coyote', 'Red Fox', 'Domestic Dog', 'Grey Wolf']) {
       await pressControl('checkbox', `Compare ${name}`);
     }
@@ -174,7 +174,7 @@ describe('footprint key', () => {
 });
 
 describe('Compare', () => {
-  it('shows the deciding trait of each listed pair', async () => {
+  it('shows the diagnostic trait of each listed pair', async () => {
     await openRoute('Compare', {
       speciesIds: ['canis-latrans', 'vulpes-vulpes', 'canis-familiaris'],
     });

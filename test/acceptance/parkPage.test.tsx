@@ -81,6 +81,35 @@ describe('the park page', () => {
   });
 });
 
+describe('a park’s position', () => {
+  it('is called approximate on the page when it is model-written', async () => {
+    await renderApp('/parks/ke-samburu');
+    expect(
+      await screen.findByText(/position is approximate/),
+    ).toBeOnTheScreen();
+  });
+
+  it('is called approximate under Directions when it is model-written', async () => {
+    await renderApp('/parks/ke-samburu');
+    await pressButton('Directions');
+    expect(
+      await screen.findByText(
+        /^The destination .* is approximate.*not an entrance/,
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  it('is called a center under Directions when it has a source', async () => {
+    await renderApp('/parks/za-kruger');
+    await pressButton('Directions');
+    expect(
+      await screen.findByText(
+        /is near the middle of the park, not an entrance/,
+      ),
+    ).toBeOnTheScreen();
+  });
+});
+
 describe('the species page', () => {
   it('opens a park from "Where to see it"', async () => {
     await renderApp('/species/lynx-pardinus');

@@ -16,7 +16,7 @@ jest.mock('../../src/components/common/Touchable', () => ({
   ),
 }));
 
-const KRUGER_HEART = 'Favorite Kruger National Park';
+const KRUGER_FAVORITE_LABEL = 'Favorite Kruger National Park';
 const KRUGER_ROW = 'Kruger National Park, South Africa · Africa';
 
 async function findRowLabels() {
@@ -27,7 +27,7 @@ async function findRowLabels() {
 describe('acceptance check 10: a favorite survives a restart', () => {
   it('lists the park under the favorites filter', async () => {
     const device = await renderApp('/parks/za-kruger');
-    await pressControl('checkbox', KRUGER_HEART);
+    await pressControl('checkbox', KRUGER_FAVORITE_LABEL);
     await waitFor(() =>
       expect([...device.keyValueStorage.values.keys()].join()).toContain(
         'za-kruger',
@@ -46,7 +46,7 @@ describe('acceptance check 10: a favorite survives a restart', () => {
     ];
     await renderApp('/parks', createTestDevice({ favorites }));
     await pressControl('checkbox', 'Favorites');
-    await pressControl('checkbox', KRUGER_HEART);
+    await pressControl('checkbox', KRUGER_FAVORITE_LABEL);
     expect(await screen.findByText('No favorites yet')).toBeOnTheScreen();
   });
 });
@@ -113,14 +113,14 @@ describe('the Parks list', () => {
   });
 });
 
-describe('field case: a heart pressed in a list of thousands', () => {
-  it('renders only that row’s control again', async () => {
+describe('field case: a favorite toggled in a list of thousands', () => {
+  it('re-renders only that row’s control', async () => {
     await renderApp('/parks');
-    const heart = await screen.findByRole('checkbox', {
+    const favoriteToggle = await screen.findByRole('checkbox', {
       name: 'Favorite Acadia National Park',
     });
     Touchable.mockClear();
-    fireEvent.press(heart);
+    fireEvent.press(favoriteToggle);
     expect(Touchable.mock.calls.map(([props]) => props['aria-label'])).toEqual([
       'Favorite Acadia National Park',
     ]);

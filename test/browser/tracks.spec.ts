@@ -11,7 +11,7 @@ const BOZEMAN = {
   parkId: null,
 } as const;
 
-async function launchOffline(app: AppPage, path: string) {
+async function launchAppOffline(app: AppPage, path: string) {
   await app.launchApp(path, { settings: { selectedLocation: BOZEMAN } });
   await app.page.context().setOffline(true);
 }
@@ -36,7 +36,7 @@ test.describe('acceptance check 7: Quick identify ranks full matches first', () 
   const largeCarnivore = ['Mammal', /^Large/, /^Carnivore/];
 
   test.beforeEach(async ({ app }) => {
-    await launchOffline(app, '/identify');
+    await launchAppOffline(app, '/identify');
     await app.pressButton(/^Quick identify/);
   });
 
@@ -70,7 +70,7 @@ test.describe('acceptance check 7: Quick identify ranks full matches first', () 
 
 test.describe('footprint key to journal, through Compare and the species page', () => {
   test.beforeEach(async ({ app, page }) => {
-    await launchOffline(app, '/identify');
+    await launchAppOffline(app, '/identify');
     await app.pressButton(/^Print key/);
     await chooseOptions(app, ['Oval paw', '4 toes', 'Claw marks']);
     await page.getByRole('textbox', { name: 'Length' }).fill('6,5 cm');
@@ -78,7 +78,7 @@ test.describe('footprint key to journal, through Compare and the species page', 
     await app.pressButton('Compare');
   });
 
-  test('shows the deciding trait of the leading species', async ({ app }) => {
+  test('shows the diagnostic trait of the leading species', async ({ app }) => {
     await expect(app.getVisibleText('Coyote or Red Fox?')).toBeVisible();
   });
 
@@ -101,7 +101,7 @@ test.describe('Life size', () => {
     page,
   }) => {
     const lionFrontLengthMm = 146;
-    await launchOffline(app, '/species/panthera-leo');
+    await launchAppOffline(app, '/species/panthera-leo');
     await app.pressButton('Life size');
     await app.pressButton('Much smaller');
     const card = await measureElement(
@@ -121,7 +121,7 @@ test.describe('Life size', () => {
     app,
     page,
   }) => {
-    await launchOffline(app, '/species/loxodonta-africana');
+    await launchAppOffline(app, '/species/loxodonta-africana');
     await app.pressButton('Life size');
     await app.pressButton('Done');
     await app.getVisibleText('Drag to see the rest').waitFor();

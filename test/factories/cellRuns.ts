@@ -7,7 +7,7 @@ import {
 import type { GeoBounds } from '../../src/types/geography';
 import type { CellRun } from '../../src/types/speciesRange';
 
-const WORLD_RUNS = Array.from({ length: ROW_COUNT }, (_, row) => ({
+const WORLD_RUNS = Array.from({ length: ROW_COUNT }, (_item, row) => ({
   row,
   column: 0,
   length: COLUMN_COUNT,

@@ -11,6 +11,7 @@ export function createTestPark(overrides: Partial<Park> = {}): Park {
     lon: 31.49,
     landscape: 'savanna',
     isFeatured: false,
+    isPositionApproximate: false,
     description: 'A national park in South Africa.',
     areaKm2: null,
     establishedYear: null,

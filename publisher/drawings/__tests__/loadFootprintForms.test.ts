@@ -1,4 +1,4 @@
-/** Tests footprint form validation and the deciding traits of the shipped forms. */
+/** Tests footprint form validation and the diagnostic traits of the bundled forms. */
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { createFootDrawing } from '../../../src/domain/drawing/footDrawing';
@@ -11,7 +11,7 @@ import { createContentSource } from '../../content/contentSource';
 import { loadFootprintForms } from '../loadFootprintForms';
 
 const TOE = { kind: 'toe', outline: '0,0 10,0 10,10' };
-const shippedForms = loadFootprintForms(createContentSource('content'));
+const bundledForms = loadFootprintForms(createContentSource('content'));
 
 function loadFormText(text: string) {
   const directory = createTemporaryDirectory({
@@ -26,9 +26,9 @@ function loadHindParts(hind: object[]) {
   );
 }
 
-function getShippedForm(key: string) {
+function getBundledForm(key: string) {
   return (
-    shippedForms.get(key) ?? assert.fail(`key "${key}" is not a footprint form`)
+    bundledForms.get(key) ?? assert.fail(`key "${key}" is not a footprint form`)
   );
 }
 
@@ -36,7 +36,7 @@ function listParts(drawing: FootDrawing, kind: FootprintPartKind) {
   return drawing.parts.filter(part => part.kind === kind);
 }
 
-/** The lead of the foremost toe over the next, as a fraction of the print length. */
+/** The lead of the foremost toe over the next, as a fraction of the footprint length. */
 function calculateToeLead(drawing: FootDrawing) {
   const [firstY, secondY] = listParts(drawing, 'toe')
     .map(toe => createFootDrawing([toe]).boundingBox.y)
@@ -68,27 +68,27 @@ describe('loadFootprintForms', () => {
   });
 });
 
-describe('shipped footprint forms', () => {
+describe('bundled footprint forms', () => {
   it('gives the cougar a leading toe', () => {
-    assert.ok(calculateToeLead(getShippedForm('cougar').front) > 0.04);
+    assert.ok(calculateToeLead(getBundledForm('cougar').front) > 0.04);
   });
 
   it('gives the dog level middle toes', () => {
-    assert.ok(calculateToeLead(getShippedForm('dog').front) < 0.01);
+    assert.ok(calculateToeLead(getBundledForm('dog').front) < 0.01);
   });
 
   it('sets the dewclaws of a pig wider than its hoof', () => {
-    const { boundingBox, measuredBox } = getShippedForm('pig').front;
+    const { boundingBox, measuredBox } = getBundledForm('pig').front;
     assert.ok(boundingBox.width > measuredBox.width * 1.2);
   });
 
   it('keeps the dewclaws of a deer within the width of its hoof', () => {
-    const { boundingBox, measuredBox } = getShippedForm('deer').front;
+    const { boundingBox, measuredBox } = getBundledForm('deer').front;
     assert.equal(boundingBox.width, measuredBox.width);
   });
 
   it('gives the beaver a web on the hind foot only', () => {
-    const { front, hind } = getShippedForm('beaver');
+    const { front, hind } = getBundledForm('beaver');
     assert.deepEqual(
       [front, hind].map(foot => listParts(foot, 'web').length),
       [0, 1],
@@ -96,7 +96,7 @@ describe('shipped footprint forms', () => {
   });
 
   it('gives the squirrel four front toes and five hind toes', () => {
-    const { front, hind } = getShippedForm('squirrel');
+    const { front, hind } = getBundledForm('squirrel');
     assert.deepEqual(
       [front, hind].map(foot => listParts(foot, 'toe').length),
       [4, 5],

@@ -67,6 +67,19 @@ describe('loadParks', () => {
     );
   });
 
+  it('marks only a model-written position as approximate', () => {
+    const parks = loadTestParks({
+      parks: [
+        { id: 'pl-drawa', name: 'Drawa', sources: 'wikidata' },
+        { sources: 'wikidata|model-written' },
+      ],
+    });
+    assert.deepEqual(
+      parks.map(park => park.isPositionApproximate),
+      [false, true],
+    );
+  });
+
   it('sorts featured parks first', () => {
     const parks = loadTestParks({
       parks: [{ id: 'pl-drawa', name: 'Drawa' }, {}],

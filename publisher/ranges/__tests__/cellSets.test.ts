@@ -16,7 +16,10 @@ const runsArbitrary = fc.array(
 
 function listCells(runs: CellRun[]) {
   return runs.flatMap(({ row, column, length }) =>
-    Array.from({ length }, (_, offset) => row * COLUMN_COUNT + column + offset),
+    Array.from(
+      { length },
+      (_item, offset) => row * COLUMN_COUNT + column + offset,
+    ),
   );
 }
 

@@ -2,13 +2,14 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { encodeRuns } from '../../../src/domain/ranges/runEncoding';
+import type { Coordinates } from '../../../src/types/geography';
 import { createBoxRuns } from '../../../test/factories/cellRuns';
 import {
   createSpeciesSource,
   formatCsv,
   type Cells,
 } from '../../species/__tests__/speciesFixtures';
-import { loadRanges } from '../loadRanges';
+import { loadRanges, type RangeContent } from '../loadRanges';
 import { adjustmentRowSchema, gridRowSchema } from '../rangeRowSchemas';
 
 function encodeBox(west: number, east: number) {
@@ -50,6 +51,10 @@ function loadFoxRanges(
   );
 }
 
+function isFoxInRange(ranges: RangeContent, coordinates: Coordinates) {
+  return ranges.listSpeciesIdsAt(coordinates).includes(FOX_ID);
+}
+
 describe('loadRanges', () => {
   it('prefers a grid to a country list', () => {
     assert.equal(
@@ -67,7 +72,7 @@ describe('loadRanges', () => {
 
   it('does not count a large country as in range', () => {
     assert.equal(
-      loadFoxRanges({ countries: 'RU' }).isInRange(FOX_ID, IN_RUSSIA),
+      isFoxInRange(loadFoxRanges({ countries: 'RU' }), IN_RUSSIA),
       false,
     );
   });
@@ -80,7 +85,7 @@ describe('loadRanges', () => {
     );
     assert.deepEqual(
       [IN_RUSSIA, { lat: 48, lon: 50 }].map(position =>
-        ranges.isInRange(FOX_ID, position),
+        isFoxInRange(ranges, position),
       ),
       [true, false],
     );
@@ -108,7 +113,7 @@ describe('loadRanges', () => {
       [GRID],
       [{ action: 'add', regions: 'DE' }],
     );
-    assert.equal(ranges.isInRange(FOX_ID, IN_GERMANY), true);
+    assert.equal(isFoxInRange(ranges, IN_GERMANY), true);
   });
 
   it('removes a region from a grid', () => {
@@ -117,7 +122,7 @@ describe('loadRanges', () => {
       [GRID],
       [{ action: 'remove', regions: 'FR' }],
     );
-    assert.equal(ranges.isInRange(FOX_ID, IN_FRANCE), false);
+    assert.equal(isFoxInRange(ranges, IN_FRANCE), false);
   });
 
   it("lists the adjustments' sources with the grid's", () => {

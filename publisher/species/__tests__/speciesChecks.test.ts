@@ -1,4 +1,4 @@
-/** Tests that invalid species content is rejected with its file, row and cause. */
+/** Tests that invalid species content is rejected with its file name, row number and message. */
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { loadSpecies } from '../loadSpecies';

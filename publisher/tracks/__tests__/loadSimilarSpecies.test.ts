@@ -42,7 +42,7 @@ describe('loadSimilarSpecies', () => {
     );
   });
 
-  it('rejects a measurement in the deciding trait', () => {
+  it('rejects a measurement in the diagnostic trait', () => {
     assert.throws(
       () => loadPairs('Vulpes vulpes,Canis latrans,A fox is under 6 cm.'),
       /expected no measurement/,

@@ -1,4 +1,4 @@
-/** The heart toggle. It subscribes to the store itself, so a press renders nothing else again. */
+/** The favorite toggle. It subscribes to the store itself, so a press re-renders only this component. */
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { selectIsFavorite, toggleFavorite } from '../../store/favoritesSlice';

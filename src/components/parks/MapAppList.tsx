@@ -1,11 +1,11 @@
 /** One link for each map app that can show directions to a park. */
 import type { ReactElement } from 'react';
-import { formatCoordinates } from '../../domain/geography/towns';
+import { describeDestination } from '../../domain/parks/parkLabels';
 import { useDirectionsLinks } from '../../hooks/useDirectionsLinks';
 import type { ParkSummary } from '../../types/park';
-import AppText from '../common/AppText';
 import LinkCard from '../common/LinkCard';
 import LoadingIndicator from '../common/LoadingIndicator';
+import Notice from '../common/Notice';
 
 interface MapAppListProps {
   park: ParkSummary;
@@ -22,6 +22,10 @@ export default function MapAppList({
   }
   return (
     <>
+      <Notice
+        tone={park.isPositionApproximate ? 'warning' : 'info'}
+        message={describeDestination(park)}
+      />
       {links.map(({ appName, url }) => (
         <LinkCard
           key={appName}
@@ -31,10 +35,6 @@ export default function MapAppList({
           onPress={() => onSelect(url)}
         />
       ))}
-      <AppText variant="detail" color="secondaryText">
-        The destination ({formatCoordinates(park, 3)}) is the middle of the
-        park, not a gate. Check the way in before you set off.
-      </AppText>
     </>
   );
 }

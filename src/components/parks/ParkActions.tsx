@@ -5,6 +5,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSelectedLocation } from '../../hooks/useSelectedLocation';
 import { useUpdateSettings } from '../../hooks/useSettings';
 import type { ParkSummary } from '../../types/park';
+import AppText from '../common/AppText';
 import Button from '../common/Button';
 import ButtonRow from '../common/ButtonRow';
 import LinkCard from '../common/LinkCard';
@@ -21,6 +22,11 @@ export default function ParkActions({ park }: ParkActionsProps): ReactElement {
   return (
     <>
       <DirectionsButton park={park} />
+      {park.isPositionApproximate && (
+        <AppText variant="caption" color="secondaryText" isCentered>
+          This park’s position is approximate, and is not an entrance.
+        </AppText>
+      )}
       <ButtonRow>
         <Button
           variant="secondary"

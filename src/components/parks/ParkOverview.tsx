@@ -1,4 +1,4 @@
-/** A park's name, region, heart, entry rule, description and key figures. */
+/** A park's name, region, favorite toggle, permit notice, description and key figures. */
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatParkRegion } from '../../domain/parks/parkLabels';

@@ -1,9 +1,7 @@
 /** The sections of a park's page, in order. */
 import type { ReactElement } from 'react';
-import { useParkSpecies } from '../../hooks/useParkQueries';
 import type { Park } from '../../types/park';
 import DeferredContent from '../common/DeferredContent';
-import QueryBoundary from '../common/QueryBoundary';
 import ScrollScreen from '../common/ScrollScreen';
 import VideoSection from '../media/VideoSection';
 import PhotoSection from '../photos/PhotoSection';
@@ -12,24 +10,19 @@ import ForecastSection from './ForecastSection';
 import ParkActions from './ParkActions';
 import ParkHero from './ParkHero';
 import ParkOverview from './ParkOverview';
-import ParkWildlife from './ParkWildlife';
+import ParkSpeciesSection from './ParkSpeciesSection';
 
 interface ParkPageProps {
   park: Park;
 }
 
 export default function ParkPage({ park }: ParkPageProps): ReactElement {
-  const speciesQuery = useParkSpecies(park.id);
   return (
     <ScrollScreen hero={<ParkHero park={park} />}>
       <ParkOverview park={park} />
       <ParkActions park={park} />
       <DeferredContent>
-        <QueryBoundary query={speciesQuery}>
-          {parkSpecies => (
-            <ParkWildlife park={park} parkSpecies={parkSpecies} />
-          )}
-        </QueryBoundary>
+        <ParkSpeciesSection park={park} />
         <ForecastSection park={park} />
         <ContactSection park={park} />
         <PhotoSection subjectKey={`park/${park.id}`} subjectName={park.name} />

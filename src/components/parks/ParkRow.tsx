@@ -1,4 +1,4 @@
-/** A list card with a park's picture, name, region and heart. */
+/** A list card with a park's thumbnail, name, region and favorite toggle. */
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatParkRegion } from '../../domain/parks/parkLabels';

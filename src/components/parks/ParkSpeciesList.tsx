@@ -8,14 +8,10 @@ import {
 } from 'react';
 import { SPECIES_TYPE_LABELS } from '../../domain/labels';
 import { EVIDENCE_LABELS } from '../../domain/parks/parkLabels';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useOpenSpecies } from '../../hooks/useOpenSpecies';
 import { useSpeciesSearch } from '../../hooks/useSpeciesSearch';
 import type { ParkSpecies } from '../../types/park';
-import {
-  SPECIES_TYPES,
-  type SpeciesSummary,
-  type SpeciesType,
-} from '../../types/species';
+import { SPECIES_TYPES, type SpeciesType } from '../../types/species';
 import Button from '../common/Button';
 import EmptyState from '../common/EmptyState';
 import ListToolbar from '../common/ListToolbar';
@@ -35,7 +31,6 @@ function getSpeciesId({ species }: ParkSpecies): string {
 export default function ParkSpeciesList({
   parkSpecies,
 }: ParkSpeciesListProps): ReactElement {
-  const navigation = useAppNavigation();
   const [query, setQuery] = useState('');
   const [selectedType, setSelectedType] = useState<SpeciesType | null>(null);
   const deferredQuery = useDeferredValue(query);
@@ -45,7 +40,8 @@ export default function ParkSpeciesList({
   );
 
   const rows = useMemo(() => {
-    const matches = deferredQuery === '' ? null : new Set(searchResults);
+    const isSearching = deferredQuery !== '' && searchResults !== undefined;
+    const matches = isSearching ? new Set(searchResults) : null;
     return parkSpecies.filter(
       ({ species }) =>
         (matches === null || matches.has(species)) &&
@@ -53,11 +49,7 @@ export default function ParkSpeciesList({
     );
   }, [deferredQuery, parkSpecies, searchResults, selectedType]);
 
-  const handleSpeciesPress = useCallback(
-    (species: SpeciesSummary) =>
-      navigation.push('SpeciesDetail', { speciesId: species.id }),
-    [navigation],
-  );
+  const handleSpeciesPress = useOpenSpecies();
   const renderRow = useCallback(
     ({ species, evidenceKind }: ParkSpecies) => (
       <SpeciesRow

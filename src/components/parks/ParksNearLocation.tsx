@@ -1,4 +1,4 @@
-/** Nearby for the selected location, or a place search when the device's position is unknown. */
+/** Nearby for the selected location, or a location search when the device's position is unknown. */
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useNearbyLocation } from '../../hooks/useNearbyLocation';

@@ -27,7 +27,7 @@ type FootprintDrawingProps = CommonProps &
 
 /**
  * Android rasterizes an Svg into one bitmap and crashes above 100 MB, which a life-size
- * elephant print exceeds. A larger drawing is rendered at this size and scaled up as a view.
+ * elephant footprint exceeds. A larger drawing is rendered at this size and scaled up as a view.
  */
 const MAX_RASTER_SIZE: DrawingSize = { width: 900, height: 900 };
 

@@ -43,7 +43,7 @@ export default function FootprintMatchCard({
   )}`;
   const matchedText = describeMatchedTraits(match);
   const mismatchedText = describeMismatchedTraits(match, unitSystem);
-  const spokenTexts = [
+  const accessibilityTexts = [
     species.commonName,
     sizeText,
     matchedText,
@@ -55,7 +55,7 @@ export default function FootprintMatchCard({
       <View style={!isLargeText && styles.row}>
         <Touchable
           role="button"
-          aria-label={spokenTexts.filter(Boolean).join('. ')}
+          aria-label={accessibilityTexts.filter(Boolean).join('. ')}
           onPress={() => onPress(match)}
           style={!isLargeText && [styles.row, styles.fill]}
         >

@@ -1,10 +1,8 @@
 /** Both feet of a species at one scale, with their sizes and the source. */
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  describeMeasurements,
-  getSourceName,
-} from '../../domain/tracks/describeMeasurements';
+import { extractHostName } from '../../domain/hostName';
+import { describeMeasurements } from '../../domain/tracks/describeMeasurements';
 import { calculateSharedScale } from '../../domain/tracks/drawingScale';
 import { calculateTypicalDimensions } from '../../domain/tracks/footSize';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -17,7 +15,7 @@ import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import Touchable from '../common/Touchable';
-import FootFigures from './FootFigures';
+import FootMeasurements from './FootMeasurements';
 import FootprintDrawing from './FootprintDrawing';
 import ScaleBar from './ScaleBar';
 
@@ -60,7 +58,7 @@ export default function FootprintRecordCard({
       <View style={[styles.figures, !isLargeText && styles.row]}>
         {record.feet.map(foot => (
           <View key={foot.foot} style={!isLargeText && styles.column}>
-            <FootFigures record={record} foot={foot} />
+            <FootMeasurements record={record} foot={foot} />
           </View>
         ))}
       </View>
@@ -84,7 +82,7 @@ export default function FootprintRecordCard({
             style={styles.sourceLink}
           >
             <AppText variant="detail" color="heading" style={styles.sourceText}>
-              Source: {getSourceName(sourceUrl)}
+              Source: {extractHostName(sourceUrl)}
             </AppText>
           </Touchable>
         )}

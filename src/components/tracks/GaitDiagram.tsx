@@ -1,4 +1,4 @@
-/** The trail pattern of a gait, with front and hind prints labeled and one stride marked. */
+/** The trail pattern of a gait, with front and hind footprints labeled and one stride marked. */
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -14,7 +14,7 @@ import GaitAnnotationLayer, { FOOT_COLOR_ROLES } from './GaitAnnotationLayer';
 
 interface GaitDiagramProps {
   gait: Gait;
-  /** Draws the prints alone and hides them from screen readers, for a picture option. */
+  /** Draws only the footprints and hides them from screen readers, for an image option. */
   isCompact?: boolean;
 }
 

@@ -37,13 +37,13 @@ function GalleryTile({ item, width, onPress }: GalleryTileProps): ReactElement {
   const { fileSystem } = useDevice();
   const name = item.species?.commonName ?? UNIDENTIFIED_SPECIES.speciesName;
 
-  function getContent(): { picture: ReactElement; caption: string } {
+  function createTileContent(): { image: ReactElement; caption: string } {
     if (item.kind === 'journalPhoto') {
       const uri = fileSystem.getFileUri(
         getPhotoPath(fileSystem, item.fileName),
       );
       return {
-        picture: (
+        image: (
           <Image
             source={{ uri }}
             resizeMethod="resize"
@@ -55,7 +55,7 @@ function GalleryTile({ item, width, onPress }: GalleryTileProps): ReactElement {
     }
     if (item.kind === 'catalogPhoto') {
       return {
-        picture: (
+        image: (
           <>
             <ThumbnailImage
               thumbnailKey={item.photo.imageKey}
@@ -63,11 +63,7 @@ function GalleryTile({ item, width, onPress }: GalleryTileProps): ReactElement {
               height={width}
               placeholder={<Icon name="image-outline" color="secondaryText" />}
             />
-            <RemotePhoto
-              photo={item.photo}
-              subjectName={name}
-              frameAspectRatio={1}
-            />
+            <RemotePhoto photo={item.photo} subjectName={name} isCropped />
           </>
         ),
         caption: formatPhotoCredit(item.photo),
@@ -76,7 +72,7 @@ function GalleryTile({ item, width, onPress }: GalleryTileProps): ReactElement {
     const foot = findLargerFoot(item.record);
     const drawingSize = width - 2 * DRAWING_INSET;
     return {
-      picture: (
+      image: (
         <FootprintDrawing
           isDecorative
           formKey={item.record.formKey}
@@ -90,7 +86,7 @@ function GalleryTile({ item, width, onPress }: GalleryTileProps): ReactElement {
     };
   }
 
-  const { picture, caption } = getContent();
+  const { image, caption } = createTileContent();
   return (
     <Touchable
       role="button"
@@ -98,7 +94,7 @@ function GalleryTile({ item, width, onPress }: GalleryTileProps): ReactElement {
       onPress={() => onPress(item)}
       style={[styles.tile, { width }]}
     >
-      <View style={styles.picture}>{picture}</View>
+      <View style={styles.image}>{image}</View>
       <View style={styles.texts}>
         <AppText variant="detail" isCentered style={styles.name}>
           {name}
@@ -122,7 +118,7 @@ const useStyles = createThemedStyles(({ colors }) =>
       borderColor: colors.hairline,
       backgroundColor: colors.card,
     },
-    picture: { aspectRatio: 1, alignItems: 'center', justifyContent: 'center' },
+    image: { aspectRatio: 1, alignItems: 'center', justifyContent: 'center' },
     texts: { padding: SPACING.xs, paddingBottom: SPACING.sm },
     name: { fontFamily: FONTS.semiBold },
   }),

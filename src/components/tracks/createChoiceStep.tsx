@@ -1,10 +1,10 @@
-/** Builds a form step that is answered by choosing one picture option. */
-import PictureOptions, { type PictureOption } from './PictureOptions';
+/** Builds a form step that is answered by choosing one image option. */
+import ImageOptionGrid, { type ImageOption } from './ImageOptionGrid';
 import type { FormStep } from './StepForm';
 
 export interface ChoiceQuestion<Value>
   extends Pick<FormStep, 'title' | 'question' | 'hint'> {
-  options: readonly PictureOption<Value>[];
+  options: readonly ImageOption<Value>[];
   minTileWidth?: number;
 }
 
@@ -20,7 +20,7 @@ export function createChoiceStep<Value>(
     hint,
     answerLabel: options.find(option => option.value === value)?.label,
     input: (
-      <PictureOptions
+      <ImageOptionGrid
         label={question}
         options={options}
         value={value}

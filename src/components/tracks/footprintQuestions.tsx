@@ -1,4 +1,4 @@
-/** The picture questions about a footprint. */
+/** The image questions about a footprint. */
 import type { ReactElement } from 'react';
 import { GAIT_LABELS, SUBSTRATE_LABELS } from '../../domain/labels';
 import { SHAPE_LABELS } from '../../domain/tracks/footprintLabels';
@@ -84,7 +84,7 @@ export const SHAPE_QUESTION: ChoiceQuestion<FootprintShape> = {
   options: FOOTPRINT_SHAPES.map(shape => ({
     value: shape,
     label: SHAPE_LABELS[shape],
-    picture: renderExampleFootprint(...SHAPE_EXAMPLES[shape]),
+    image: renderExampleFootprint(...SHAPE_EXAMPLES[shape]),
   })),
 };
 
@@ -95,7 +95,7 @@ export const TOE_COUNT_QUESTION: ChoiceQuestion<number> = {
   options: TOE_COUNTS.map(toeCount => ({
     value: toeCount,
     label: formatCount(toeCount, 'toe'),
-    picture: renderExampleFootprint(TOE_COUNT_FORM_KEYS[toeCount]),
+    image: renderExampleFootprint(TOE_COUNT_FORM_KEYS[toeCount]),
   })),
 };
 
@@ -107,12 +107,12 @@ export const CLAW_QUESTION: ChoiceQuestion<boolean> = {
     {
       value: true,
       label: 'Claw marks',
-      picture: renderExampleFootprint('wolf'),
+      image: renderExampleFootprint('wolf'),
     },
     {
       value: false,
       label: 'No claw marks',
-      picture: renderExampleFootprint('cougar'),
+      image: renderExampleFootprint('cougar'),
     },
   ],
 };
@@ -126,7 +126,7 @@ export const GAIT_QUESTION: ChoiceQuestion<Gait> = {
     value: gait,
     label: GAIT_LABELS[gait],
     detail: GAIT_DETAILS[gait],
-    picture: <GaitDiagram isCompact gait={gait} />,
+    image: <GaitDiagram isCompact gait={gait} />,
   })),
 };
 
@@ -138,8 +138,6 @@ export const SUBSTRATE_QUESTION: ChoiceQuestion<Substrate> = {
   options: SUBSTRATES.map(substrate => ({
     value: substrate,
     label: SUBSTRATE_LABELS[substrate],
-    picture: (
-      <Icon name={SUBSTRATE_ICONS[substrate]} size={40} color="artwork" />
-    ),
+    image: <Icon name={SUBSTRATE_ICONS[substrate]} size={40} color="artwork" />,
   })),
 };

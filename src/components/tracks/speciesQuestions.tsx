@@ -1,4 +1,4 @@
-/** The picture questions of Quick identify about the animal itself. */
+/** The image questions of Quick identify about the animal itself. */
 import {
   CONTINENT_LABELS,
   DIET_LABELS,
@@ -55,7 +55,7 @@ export const TYPE_QUESTION: ChoiceQuestion<SpeciesType> = {
   options: SPECIES_TYPES.map(type => ({
     value: type,
     label: SPECIES_TYPE_LABELS[type],
-    picture: <SilhouetteIcon silhouetteKey={TYPE_SILHOUETTE_KEYS[type]} />,
+    image: <SilhouetteIcon silhouetteKey={TYPE_SILHOUETTE_KEYS[type]} />,
   })),
 };
 
@@ -76,25 +76,25 @@ export function createSizeClassQuestion(
         value: 'tiny',
         label: 'Tiny',
         detail: `Under ${smallText}`,
-        picture: <SilhouetteIcon silhouetteKey="mouse" />,
+        image: <SilhouetteIcon silhouetteKey="mouse" />,
       },
       {
         value: 'small',
         label: 'Small',
         detail: `${smallText} to ${mediumText}`,
-        picture: <SilhouetteIcon silhouetteKey="game-icons-rabbit" />,
+        image: <SilhouetteIcon silhouetteKey="game-icons-rabbit" />,
       },
       {
         value: 'medium',
         label: 'Medium',
         detail: `${mediumText} to ${largeText}`,
-        picture: <SilhouetteIcon silhouetteKey="fox" />,
+        image: <SilhouetteIcon silhouetteKey="fox" />,
       },
       {
         value: 'large',
         label: 'Large',
         detail: `Over ${largeText}`,
-        picture: <SilhouetteIcon silhouetteKey="moose" />,
+        image: <SilhouetteIcon silhouetteKey="moose" />,
       },
     ],
   };
@@ -108,7 +108,7 @@ export const DIET_QUESTION: ChoiceQuestion<Diet> = {
     value: diet,
     label: DIET_LABELS[diet],
     detail: DIET_EXAMPLES[diet].food,
-    picture: <Icon name={DIET_EXAMPLES[diet].icon} size={40} color="artwork" />,
+    image: <Icon name={DIET_EXAMPLES[diet].icon} size={40} color="artwork" />,
   })),
 };
 
@@ -119,7 +119,7 @@ export const CONTINENT_QUESTION: ChoiceQuestion<Continent> = {
   options: CONTINENTS.map(continent => ({
     value: continent,
     label: CONTINENT_LABELS[continent],
-    picture: (
+    image: (
       <SilhouetteIcon silhouetteKey={CONTINENT_SILHOUETTE_KEYS[continent]} />
     ),
   })),
@@ -130,12 +130,12 @@ export const CLAW_VISIBILITY_QUESTION: ChoiceQuestion<ClawAnswer> = {
   question: 'Are claws visible in its print?',
   hint: CLAW_QUESTION.hint,
   options: [
-    { value: 'yes', label: 'Yes', picture: renderExampleFootprint('wolf') },
-    { value: 'no', label: 'No', picture: renderExampleFootprint('cougar') },
+    { value: 'yes', label: 'Yes', image: renderExampleFootprint('wolf') },
+    { value: 'no', label: 'No', image: renderExampleFootprint('cougar') },
     {
       value: 'unknown',
       label: 'Unknown',
-      picture: <Icon name="help" size={SILHOUETTE_ICON_SIZE} color="artwork" />,
+      image: <Icon name="help" size={SILHOUETTE_ICON_SIZE} color="artwork" />,
     },
   ],
 };

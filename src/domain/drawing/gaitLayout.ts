@@ -23,7 +23,7 @@ export interface GaitLayout {
   description: string;
   form: FootprintForm;
   footprints: PositionedFootprint[];
-  /** The heels of two consecutive prints of the same foot. */
+  /** The heels of two consecutive footprints of the same foot. */
   stride: { start: DrawingPoint; end: DrawingPoint };
   tailDragPath: string | null;
 }

@@ -29,7 +29,7 @@ export function parseOutline(outline: string): ControlPoint[] {
 }
 
 /** Overlapping subpaths need the same winding, or the nonzero fill rule leaves holes. */
-function orientClockwise(points: ControlPoint[]): ControlPoint[] {
+function orientPointsClockwise(points: ControlPoint[]): ControlPoint[] {
   const signedArea = points.reduce((sum, point, index) => {
     const next = points[(index + 1) % points.length];
     return sum + (point.x * next.y - next.x * point.y) / 2;
@@ -66,7 +66,7 @@ function translatePoint(
 }
 
 function buildSegments(controlPoints: ControlPoint[]): CubicSegment[] {
-  const points = orientClockwise(controlPoints);
+  const points = orientPointsClockwise(controlPoints);
   const tangents = points.map((_point, index) =>
     calculateTangent(points, index),
   );

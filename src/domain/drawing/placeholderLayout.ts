@@ -56,7 +56,7 @@ function calculateMeasuredArea({ measuredBox }: FootDrawing): number {
   return measuredBox.width * measuredBox.height;
 }
 
-/** The larger foot leaves the print that people notice, such as a kangaroo's hind foot. */
+/** Compares measured areas, and returns `front` when they are equal. */
 export function getLargerFoot({ front, hind }: FootprintForm): FootDrawing {
   return calculateMeasuredArea(hind) > calculateMeasuredArea(front)
     ? hind

@@ -1,5 +1,6 @@
 /** Lists the contacts that a park has, as links to the browser, dialer and mail app. */
 import type { ParkDetails } from '../../types/park';
+import { extractHostName } from '../hostName';
 
 export type ContactKind = 'website' | 'phone' | 'email' | 'wikipedia';
 
@@ -7,10 +8,6 @@ interface ContactLink {
   kind: ContactKind;
   text: string;
   url: string;
-}
-
-function extractHostName(url: string): string {
-  return url.replace(/^https?:\/\/(www\.)?/, '').split(/[/?#]/)[0];
 }
 
 /** Groups a North American number. Other countries' grouping rules vary, so they stay as stored. */

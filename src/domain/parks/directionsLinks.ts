@@ -1,4 +1,4 @@
-/** Builds the links that hand a park's coordinates to an outside map app. */
+/** Builds the deep links that open a park's coordinates in an external map app. */
 import type { Coordinates } from '../../types/geography';
 
 export interface DirectionsLink {

@@ -18,6 +18,7 @@ export const PARK_CHUNK_NAMES = {
 } as const;
 
 const textColumn = createColumnSchema(z.custom<string[]>(isStringArray));
+const booleanColumn = createColumnSchema(z.boolean().array());
 
 function createDegreesColumn(maxDegrees: number): z.ZodType<number[]> {
   return createColumnSchema(
@@ -40,7 +41,8 @@ export const parkColumnsSchema = z.object({
   lat: createDegreesColumn(90),
   lon: createDegreesColumn(180),
   landscape: createColumnSchema(landscapeSchema.array()),
-  isFeatured: createColumnSchema(z.boolean().array()),
+  isFeatured: booleanColumn,
+  isPositionApproximate: booleanColumn,
 });
 
 export const parkIndexChunkSchema = parkColumnsSchema
@@ -55,6 +57,7 @@ export const parkIndexChunkSchema = parkColumnsSchema
       lon: columns.lon[index],
       landscape: columns.landscape[index],
       isFeatured: columns.isFeatured[index],
+      isPositionApproximate: columns.isPositionApproximate[index],
     }));
     const parksById = new Map<string, ParkSummary>();
     parks.forEach(park => parksById.set(park.id, park));

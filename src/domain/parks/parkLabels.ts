@@ -5,6 +5,7 @@ import type {
   SurveySourceId,
 } from '../../types/park';
 import type { UnitSystem } from '../../types/settings';
+import { formatCoordinates } from '../geography/towns';
 import { CONTINENT_LABELS } from '../labels';
 import { formatMeasurement } from '../units/formatMeasurement';
 import type { NearbyPark } from './nearbyParks';
@@ -34,9 +35,17 @@ export function formatParkDistance(
   { park, distanceKm }: NearbyPark,
   unitSystem: UnitSystem,
 ): string {
-  return `${formatMeasurement(distanceKm, 'distanceKm', unitSystem)} · ${
-    park.country
-  }`;
+  const qualifier = park.isPositionApproximate ? 'about ' : '';
+  const distance = formatMeasurement(distanceKm, 'distanceKm', unitSystem);
+  return `${qualifier}${distance} · ${park.country}`;
+}
+
+export function describeDestination(park: ParkSummary): string {
+  const location = park.isPositionApproximate
+    ? 'is approximate: a model-written estimate of the middle of the park'
+    : 'is near the middle of the park';
+  const coordinates = formatCoordinates(park, 2);
+  return `The destination (${coordinates}) ${location}, not an entrance. Check the way in before you set off.`;
 }
 
 export function describeEvidence(

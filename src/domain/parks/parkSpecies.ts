@@ -17,7 +17,7 @@ type ParkEvidence = Pick<
 >;
 
 /** One range cell can cover both sea and mainland, so it would put whales inland and deer on a reef. */
-export function isSuitedToCoastPosition(
+export function isCompatibleWithCoastPosition(
   { type, order, habitat }: Pick<SpeciesSummary, 'type' | 'order' | 'habitat'>,
   coastPosition: CoastPosition,
 ): boolean {
@@ -73,7 +73,9 @@ export function listParkSpecies(
   const likely = index.species
     .filter(species => presence.getLevel(species) === 'inRange')
     .filter(species => !species.isDomestic && !listedIds.has(species.id))
-    .filter(species => isSuitedToCoastPosition(species, park.coastPosition));
+    .filter(species =>
+      isCompatibleWithCoastPosition(species, park.coastPosition),
+    );
   return [
     ...attachEvidence(signature, 'signature'),
     ...attachEvidence(sortByNotability(recorded, signatureCounts), 'recorded'),

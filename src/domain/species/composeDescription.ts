@@ -1,9 +1,9 @@
-/** Composes a short profile's description from its recorded facts. */
+/** Composes a short profile's description from its recorded fields. */
 import type { Diet, Habitat, SpeciesType } from '../../types/species';
 import type { SpeciesProfile, SpeciesTrait } from '../../types/speciesProfile';
 import { CONTINENT_LABELS } from '../labels';
 
-export type DescriptionFacts = Pick<
+export type DescriptionFields = Pick<
   SpeciesProfile,
   | 'commonName'
   | 'type'
@@ -75,37 +75,37 @@ function composeSentence(
   return phrases.length > 0 ? `It ${joinPhrases(phrases)}.` : null;
 }
 
-function describeTaxonomy(facts: DescriptionFacts): string {
-  const typePhrase = facts.isDomestic
+function describeTaxonomy(fields: DescriptionFields): string {
+  const typePhrase = fields.isDomestic
     ? 'a domestic animal'
-    : TYPE_PHRASES[facts.type];
-  const familyPhrase = facts.familyCommonName
-    ? `${facts.familyCommonName} (${facts.family})`
-    : `family ${facts.family}`;
-  const article = POSSESSIVE_PATTERN.test(facts.commonName) ? '' : 'The ';
-  return `${article}${facts.commonName} is ${typePhrase} of the ${familyPhrase}.`;
+    : TYPE_PHRASES[fields.type];
+  const familyPhrase = fields.familyCommonName
+    ? `${fields.familyCommonName} (${fields.family})`
+    : `family ${fields.family}`;
+  const article = POSSESSIVE_PATTERN.test(fields.commonName) ? '' : 'The ';
+  return `${article}${fields.commonName} is ${typePhrase} of the ${familyPhrase}.`;
 }
 
-function describeDistribution(facts: DescriptionFacts): string | null {
+function describeDistribution(fields: DescriptionFields): string | null {
   const regionNames =
-    facts.countryNames.length > 0
-      ? facts.countryNames
-      : facts.continents.map(continent => CONTINENT_LABELS[continent]);
+    fields.countryNames.length > 0
+      ? fields.countryNames
+      : fields.continents.map(continent => CONTINENT_LABELS[continent]);
   if (regionNames.length === 0) {
     return null;
   }
-  return facts.iucnStatus === 'EW'
+  return fields.iucnStatus === 'EW'
     ? `It is extinct in the wild, and once lived in ${joinPhrases(
         regionNames,
       )}.`
     : `It is recorded in ${joinPhrases(regionNames)}.`;
 }
 
-export function composeDescription(facts: DescriptionFacts): string {
-  const { habitat, diet, traits } = facts;
+export function composeDescription(fields: DescriptionFields): string {
+  const { habitat, diet, traits } = fields;
   return [
-    describeTaxonomy(facts),
-    describeDistribution(facts),
+    describeTaxonomy(fields),
+    describeDistribution(fields),
     composeSentence([
       habitat && HABITAT_PHRASES[habitat],
       diet && DIET_PHRASES[diet],

@@ -10,17 +10,17 @@ import { composeDescription } from './composeDescription';
 import { createReferenceLinks } from './referenceLinks';
 import { getSoundQuery } from './soundQuery';
 
-/** A full profile inherits no family text: its blank `safety` means no known danger. */
+/** A full profile inherits no family text: its null `safety` means no known danger. */
 export function createSpeciesProfile(
   species: SpeciesSummary & SpeciesDetails,
   family: FamilyProfile | undefined,
 ): SpeciesProfile {
-  const facts = { ...species, familyCommonName: family?.commonName ?? null };
+  const fields = { ...species, familyCommonName: family?.commonName ?? null };
   const inherited = species.hasFullProfile ? undefined : family;
   const { groupName, trackingTips, safety } = inherited ?? species;
   return {
-    ...facts,
-    description: species.description ?? composeDescription(facts),
+    ...fields,
+    description: species.description ?? composeDescription(fields),
     groupName,
     trackingTips,
     safety,

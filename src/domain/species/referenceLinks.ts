@@ -1,4 +1,4 @@
-/** Links to outside references whose address follows from a name or a recorded id. */
+/** Links to external references whose URL is derived from a name or a recorded id. */
 import type { ReferenceLink, SpeciesProfile } from '../../types/speciesProfile';
 
 type LinkFields = Pick<

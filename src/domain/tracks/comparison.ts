@@ -1,4 +1,4 @@
-/** Chooses the species of a comparison and finds what tells them apart. */
+/** Chooses the species of a comparison and lists their diagnostic traits. */
 import type { DecidingTrait, SimilarSpeciesPair } from '../../types/footprint';
 import type { SpeciesSummary } from '../../types/species';
 import { findDecidingTrait } from './similarSpecies';
@@ -6,7 +6,7 @@ import { findDecidingTrait } from './similarSpecies';
 const MIN_COMPARED_COUNT = 2;
 export const MAX_COMPARED_COUNT = 3;
 
-/** Without a selection, returns the leaders. A single selection is paired with the leader. */
+/** Without a selection, returns the top-ranked species. A single selection is paired with the first. */
 export function chooseComparedSpecies(
   rankedSpecies: readonly SpeciesSummary[],
   selectedIds: readonly string[],

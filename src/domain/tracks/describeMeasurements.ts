@@ -1,11 +1,5 @@
-/** User-facing text on how a record's sizes were measured and where they come from. */
+/** User-facing text on how a record's sizes were measured. */
 import type { FootprintRecord } from '../../types/footprint';
-
-const HOST_NAME_PATTERN = /^https?:\/\/(?:www\.)?([^/?#]+).*$/i;
-
-export function getSourceName(sourceUrl: string): string {
-  return sourceUrl.replace(HOST_NAME_PATTERN, '$1');
-}
 
 function describeClawConvention({ feet }: FootprintRecord): string | null {
   const conventions = feet

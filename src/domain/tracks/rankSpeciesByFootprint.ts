@@ -73,7 +73,7 @@ function getPresenceLevel(
   return presence.getLevel(species);
 }
 
-function weighCandidate(
+function calculateCandidateWeight(
   candidate: FootprintCandidate,
   query: FootprintQuery,
   { presence, priorConfidences }: FootprintRankingOptions,
@@ -108,7 +108,7 @@ function createMatch(
   return match;
 }
 
-/** An answer lowers a score and never excludes. Ties go to the common, then the prominent. */
+/** An answer lowers a score and never excludes. Ties are broken by abundance, then by prominence. */
 export function rankSpeciesByFootprint(
   candidates: readonly FootprintCandidate[],
   query: FootprintQuery,
@@ -117,7 +117,7 @@ export function rankSpeciesByFootprint(
   assertValidInput(query, options.maxResults);
   const weightedCandidates = candidates
     .filter(({ species }) => options.priorConfidences?.has(species.id) ?? true)
-    .map(candidate => weighCandidate(candidate, query, options));
+    .map(candidate => calculateCandidateWeight(candidate, query, options));
   const totalWeight = weightedCandidates.reduce(
     (sum, { weight }) => sum + weight,
     0,

@@ -30,5 +30,9 @@ export const parkRoutes: RouteTable<ParkParamList> = {
     getComponent: () => NearbyParksScreen,
     options: { title: 'Nearby parks' },
   },
-  NearbyMap: { getComponent: () => NearbyMapScreen, options: { title: 'Map' } },
+  NearbyMap: {
+    getComponent: () => NearbyMapScreen,
+    // The iOS back gesture would intercept a pan to the right.
+    options: { title: 'Map', gestureEnabled: false },
+  },
 };

@@ -34,7 +34,8 @@ export const trackRoutes: RouteTable<TrackParamList> = {
   Compare: { getComponent: () => CompareScreen, options: { title: 'Compare' } },
   LifeSize: {
     getComponent: () => LifeSizeScreen,
-    options: { title: 'Life size' },
+    // The iOS back gesture would intercept a pan to the right.
+    options: { title: 'Life size', gestureEnabled: false },
     hidesTabBar: true,
   },
   FootprintGallery: {

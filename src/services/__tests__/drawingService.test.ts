@@ -11,7 +11,7 @@ const catalog = openBundledCatalog();
 
 describe('loadGaitLayout', () => {
   it.each(GAITS)(
-    'spans the %s stride between two prints of the same foot',
+    'spans the %s stride between two footprints of the same foot',
     async gait => {
       const { footprints, stride } = await loadGaitLayout(catalog, gait);
       const [{ foot, center }] = footprints;
@@ -25,7 +25,7 @@ describe('loadGaitLayout', () => {
     },
   );
 
-  it('positions the hind pair ahead of the front prints in a bound', async () => {
+  it('positions the hind pair ahead of the front footprints in a bound', async () => {
     const { footprints } = await loadGaitLayout(catalog, 'bound');
     const firstGroup = [...footprints]
       .sort((left, right) => left.center.x - right.center.x)

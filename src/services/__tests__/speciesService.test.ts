@@ -28,13 +28,20 @@ describe('catalog coverage', () => {
     ).toBeGreaterThanOrEqual(8000);
   });
 
-  it('has no extinct species and no humans', async () => {
+  it('has no extinct species', async () => {
     const { species } = await loadSpeciesIndex(catalog);
-    expect(
-      species.filter(
-        ({ iucnStatus, id }) => iucnStatus === 'EX' || id === 'homo-sapiens',
-      ),
-    ).toEqual([]);
+    expect(species.filter(({ iucnStatus }) => iucnStatus === 'EX')).toEqual([]);
+  });
+
+  it('omits Homo sapiens', async () => {
+    expect(await loadSpeciesProfile(catalog, 'homo-sapiens')).toBeNull();
+  });
+
+  it('has a distinct common name for each species', async () => {
+    const { species } = await loadSpeciesIndex(catalog);
+    expect(new Set(species.map(({ commonName }) => commonName)).size).toBe(
+      species.length,
+    );
   });
 
   it('has at least 300 full profiles', async () => {
@@ -120,7 +127,9 @@ describe('loadSpeciesProfile', () => {
   it('returns details that belong to the same species as the summary', async () => {
     const { species } = await loadSpeciesIndex(catalog);
     const mismatchedIds = [];
-    for (const { id, type } of species.filter((_, index) => index % 11 === 0)) {
+    for (const { id, type } of species.filter(
+      (_item, index) => index % 11 === 0,
+    )) {
       const profile = await loadSpeciesProfile(catalog, id);
       if ((profile?.mddId !== null) !== (type === 'mammal')) {
         mismatchedIds.push(id);

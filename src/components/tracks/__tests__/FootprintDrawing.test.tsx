@@ -21,7 +21,7 @@ function renderDrawing(props) {
 }
 
 describe('FootprintDrawing', () => {
-  it('describes the deciding trait to screen readers', async () => {
+  it('describes the diagnostic trait to screen readers', async () => {
     const image = await renderDrawing({
       formKey: 'red-fox',
       width: 80,
@@ -30,7 +30,7 @@ describe('FootprintDrawing', () => {
     expect(image).toHaveAccessibleName(/bar across the front heel pad/);
   });
 
-  it('sizes a clawless print to its dimensions times pointsPerMm', async () => {
+  it('sizes a clawless footprint to its dimensions times pointsPerMm', async () => {
     const image = await renderDrawing({
       formKey: 'cougar',
       lengthMm: 80,
@@ -43,7 +43,7 @@ describe('FootprintDrawing', () => {
     });
   });
 
-  it('caps the raster size of a life-size elephant print', async () => {
+  it('caps the raster size of a life-size elephant footprint', async () => {
     const image = await renderDrawing({
       formKey: 'elephant',
       lengthMm: 500,

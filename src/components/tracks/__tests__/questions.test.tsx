@@ -1,4 +1,4 @@
-/** Tests that every picture option refers to a drawing that the catalog contains. */
+/** Tests that every image option refers to a drawing that the catalog contains. */
 import { bundledCatalog } from '../../../../test/support/bundledCatalog';
 import { getDrawingChunkName } from '../../../domain/drawing/chunkNames';
 import {
@@ -15,11 +15,11 @@ import {
 function listMissingKeys(questions, drawingKind, keyPropName) {
   return questions
     .flatMap(question => question.options)
-    .map(option => option.picture.props[keyPropName])
+    .map(option => option.image.props[keyPropName])
     .filter(key => !(getDrawingChunkName(drawingKind, key) in bundledCatalog));
 }
 
-describe('picture options', () => {
+describe('image options', () => {
   it('use only footprint forms of the catalog', () => {
     const questions = [SHAPE_QUESTION, TOE_COUNT_QUESTION, CLAW_QUESTION];
     expect(listMissingKeys(questions, 'footprint', 'formKey')).toEqual([]);

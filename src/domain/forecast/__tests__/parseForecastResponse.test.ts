@@ -54,7 +54,7 @@ describe('parseForecastResponse', () => {
     ['an error body', { error: true, reason: 'Invalid latitude' }],
     ['an invalid date', createForecastResponse({ time: ['2025-02-30'] })],
     [
-      'text in place of a number',
+      'a string instead of a number',
       createForecastResponse({ temperature_2m_max: ['31'] }),
     ],
     ['no days', createForecastResponse({ time: [] })],

@@ -5,6 +5,7 @@ import { calculateDistanceKm } from '../../geography/distance';
 import { isInBounds } from '../../ranges/cellGrid';
 import { calculateNearbyBounds } from '../nearbyBounds';
 import { findNearbyParks, findNearestPark } from '../nearbyParks';
+import { formatParkDistance } from '../parkLabels';
 
 const ORIGIN = { lat: 0, lon: 0 };
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 60 };
@@ -61,6 +62,15 @@ describe('findNearestPark', () => {
 
   it('returns null without parks', () => {
     expect(findNearestPark([], ORIGIN)).toBeNull();
+  });
+});
+
+describe('formatParkDistance', () => {
+  it('qualifies the distance to an approximate position', () => {
+    const park = createTestPark({ isPositionApproximate: true });
+    expect(formatParkDistance({ park, distanceKm: 42 }, 'metric')).toBe(
+      'about 42 km · South Africa',
+    );
   });
 });
 

@@ -1,4 +1,4 @@
-/** Tests the links that a park hands to other apps. */
+/** Tests a park's directions links and contact links. */
 import { createTestPark } from '../../../../test/factories/park';
 import { listContactLinks } from '../contactLinks';
 import { listDirectionsLinks } from '../directionsLinks';

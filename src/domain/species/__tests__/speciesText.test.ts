@@ -1,12 +1,12 @@
-/** Tests the text that is derived from a species' facts. */
+/** Tests the text that is derived from a species' fields. */
 import {
   composeDescription,
-  type DescriptionFacts,
+  type DescriptionFields,
 } from '../composeDescription';
 import { formatSize, formatWeight, type SizeFields } from '../formatFigures';
 import { getStatusSourceLabel, listSourceCredits } from '../sources';
 
-const FACTS: DescriptionFacts = {
+const FIELDS: DescriptionFields = {
   commonName: 'Cape Fox',
   type: 'mammal',
   family: 'Canidae',
@@ -28,10 +28,10 @@ const SIZE: SizeFields = {
 };
 
 describe('composeDescription', () => {
-  it('states each known fact', () => {
+  it('states each known field', () => {
     expect(
       composeDescription({
-        ...FACTS,
+        ...FIELDS,
         habitat: 'desert',
         diet: 'omnivore',
         traits: ['nocturnal'],
@@ -41,27 +41,27 @@ describe('composeDescription', () => {
     );
   });
 
-  it('omits unknown facts', () => {
-    expect(composeDescription({ ...FACTS, familyCommonName: null })).toBe(
+  it('omits unknown fields', () => {
+    expect(composeDescription({ ...FIELDS, familyCommonName: null })).toBe(
       'The Cape Fox is a mammal of the family Canidae. It is recorded in Africa.',
     );
   });
 
   it('names countries instead of continents when they are listed', () => {
     const countryNames = ['Angola', 'Botswana', 'Namibia'];
-    expect(composeDescription({ ...FACTS, countryNames })).toContain(
+    expect(composeDescription({ ...FIELDS, countryNames })).toContain(
       'recorded in Angola, Botswana and Namibia.',
     );
   });
 
   it('omits the article before a possessive name', () => {
     expect(
-      composeDescription({ ...FACTS, commonName: "Blanford's Fox" }),
+      composeDescription({ ...FIELDS, commonName: "Blanford's Fox" }),
     ).toMatch(/^Blanford's Fox is/);
   });
 
   it('describes the range of a species extinct in the wild in the past tense', () => {
-    expect(composeDescription({ ...FACTS, iucnStatus: 'EW' })).toContain(
+    expect(composeDescription({ ...FIELDS, iucnStatus: 'EW' })).toContain(
       'once lived in Africa',
     );
   });

@@ -1,4 +1,4 @@
-/** Tests the ranking and the deciding traits on the species that trackers confuse most. */
+/** Tests the ranking and the diagnostic traits on the species that trackers confuse most. */
 import { createContinentPresence } from '../../../../test/factories/speciesPresence';
 import { openBundledCatalog } from '../../../../test/support/bundledCatalog';
 import {
@@ -25,7 +25,7 @@ async function rankSpeciesIds(continent, query) {
   );
 }
 
-async function findHigherRanked(speciesIds, continent, query) {
+async function findHigherRankedId(speciesIds, continent, query) {
   return (await rankSpeciesIds(continent, query)).find(speciesId =>
     speciesIds.includes(speciesId),
   );
@@ -57,7 +57,7 @@ describe('ranking in North America', () => {
     async (expectedId, otherId, lengthMm, widthMm, traits) => {
       const query = { ...traits, lengthMm, widthMm };
       expect(
-        await findHigherRanked([expectedId, otherId], 'NorthAmerica', query),
+        await findHigherRankedId([expectedId, otherId], 'NorthAmerica', query),
       ).toBe(expectedId);
     },
   );
@@ -74,7 +74,7 @@ describe('ranking in North America', () => {
   it('ranks a cougar that shows claws above the dog', async () => {
     const query = { ...FELID, hasClaws: true, lengthMm: 85, widthMm: 90 };
     expect(
-      await findHigherRanked(
+      await findHigherRankedId(
         ['puma-concolor', 'canis-familiaris'],
         'NorthAmerica',
         query,
@@ -117,7 +117,7 @@ describe('ranking in Africa', () => {
     async (expectedId, otherId, lengthMm, widthMm, traits) => {
       const query = { ...traits, lengthMm, widthMm };
       expect(
-        await findHigherRanked([expectedId, otherId], 'Africa', query),
+        await findHigherRankedId([expectedId, otherId], 'Africa', query),
       ).toBe(expectedId);
     },
   );

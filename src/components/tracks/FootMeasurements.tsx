@@ -10,15 +10,15 @@ import { useSetting } from '../../hooks/useSettings';
 import type { FootprintRecord, FootRecord } from '../../types/footprint';
 import AppText from '../common/AppText';
 
-interface FootFiguresProps {
+interface FootMeasurementsProps {
   record: FootprintRecord;
   foot: FootRecord;
 }
 
-export default function FootFigures({
+export default function FootMeasurements({
   record,
   foot,
-}: FootFiguresProps): ReactElement {
+}: FootMeasurementsProps): ReactElement {
   const unitSystem = useSetting('unitSystem');
   return (
     <View accessible>

@@ -1,4 +1,4 @@
-/** A grid of mutually exclusive answers, each a picture above a label. */
+/** A grid of mutually exclusive answers, each an image above a label. */
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GRID_GAP, useGridLayout } from '../../hooks/useGridLayout';
@@ -9,28 +9,28 @@ import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
 
-export interface PictureOption<Value> {
+export interface ImageOption<Value> {
   value: Value;
   label: string;
   detail?: string;
-  picture: ReactNode;
+  image: ReactNode;
 }
 
-interface PictureOptionsProps<Value> {
+interface ImageOptionGridProps<Value> {
   label: string;
-  options: readonly PictureOption<Value>[];
+  options: readonly ImageOption<Value>[];
   value: Value | undefined;
   onChange: (value: Value) => void;
   minTileWidth?: number;
 }
 
-export default function PictureOptions<Value>({
+export default function ImageOptionGrid<Value>({
   label,
   options,
   value,
   onChange,
   minTileWidth = 90,
-}: PictureOptionsProps<Value>): ReactElement {
+}: ImageOptionGridProps<Value>): ReactElement {
   const styles = useStyles();
   const { tileWidth } = useGridLayout(minTileWidth, options.length);
 
@@ -53,8 +53,8 @@ export default function PictureOptions<Value>({
               isSelected && styles.selectedTile,
             ]}
           >
-            <View aria-hidden style={styles.picture}>
-              {option.picture}
+            <View aria-hidden style={styles.image}>
+              {option.image}
             </View>
             <AppText variant="detail" isCentered style={styles.label}>
               {option.label}
@@ -91,7 +91,7 @@ const useStyles = createThemedStyles(({ colors }) =>
       borderColor: colors.highlight,
       backgroundColor: colors.keyFigurePanel,
     },
-    picture: { alignItems: 'center', marginBottom: 6 },
+    image: { alignItems: 'center', marginBottom: 6 },
     label: { fontFamily: FONTS.semiBold },
     checkMark: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
   }),

@@ -8,7 +8,7 @@ import LinkCard from '../common/LinkCard';
 import Notice from '../common/Notice';
 import SpeciesChipSection from './SpeciesChipSection';
 
-interface ParkWildlifeProps {
+interface ParkSpeciesSummaryProps {
   park: Park;
   parkSpecies: readonly ParkSpecies[];
 }
@@ -16,10 +16,10 @@ interface ParkWildlifeProps {
 const FIRST_SECTION_CHIP_COUNT = 21;
 const LATER_SECTION_CHIP_COUNT = 6;
 
-export default function ParkWildlife({
+export default function ParkSpeciesSummary({
   park,
   parkSpecies,
-}: ParkWildlifeProps): ReactElement {
+}: ParkSpeciesSummaryProps): ReactElement {
   const navigation = useAppNavigation();
   if (parkSpecies.length === 0) {
     return (

@@ -1,0 +1,4 @@
+/** Extracts the host of a web address for display, without "www.". */
+export function extractHostName(url: string): string {
+  return url.replace(/^https?:\/\/(www\.)?/i, '').split(/[/?#]/)[0];
+}
