@@ -1,7 +1,8 @@
 /** Lists a directory of labeled photos, with the metadata of the nearest manifest.csv. */
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
-import Papa from 'papaparse';
+import { z } from 'zod';
+import { readTable } from './readTable';
 
 const PHOTO_FILE_PATTERN = /\.(jpe?g|png|webp)$/i;
 
@@ -45,10 +46,7 @@ export function readPhotoTable(
   if (tablePath === null) {
     return new Map();
   }
-  const { data: rows } = Papa.parse<PhotoMetadata>(
-    readFileSync(tablePath, 'utf8'),
-    { header: true, skipEmptyLines: true },
-  );
+  const rows = readTable(tablePath, z.record(z.string(), z.string()));
   return new Map(
     rows.map(row => [path.resolve(tablePath, '..', row.file ?? ''), row]),
   );

@@ -76,3 +76,12 @@ export function findMissingFiles(
     );
   });
 }
+
+export function assertModelFiles(modelDirectory: string): void {
+  const fileNames = findMissingFiles(modelDirectory).map(file => file.fileName);
+  if (fileNames.length > 0) {
+    throw new Error(
+      `MODEL_DIRECTORY (${modelDirectory}) lacks a valid ${fileNames[0]}; run "npm run model"`,
+    );
+  }
+}

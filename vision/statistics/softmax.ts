@@ -1,4 +1,6 @@
 /** Softmax and temperature scaling. */
+import { calculateSum } from './vectors';
+
 const MIN_TEMPERATURE = 0.01;
 const MAX_TEMPERATURE = 1000;
 const SEARCH_ITERATION_COUNT = 30;
@@ -17,7 +19,7 @@ export function calculateSoftmax(
   const weights = values.map(logit =>
     Math.exp((logit - maxLogit) / temperature),
   );
-  const totalWeight = weights.reduce((total, weight) => total + weight, 0);
+  const totalWeight = calculateSum(weights);
   return weights.map(weight => weight / totalWeight);
 }
 
