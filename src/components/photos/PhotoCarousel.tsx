@@ -8,7 +8,7 @@ import {
 } from 'react-native-reanimated-carousel';
 import { useContentWidth } from '../../hooks/useContentWidth';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { MIN_TOUCH_SIZE, RADII } from '../../theme/metrics';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/useTheme';
 import type { CatalogPhoto } from '../../types/photo';
 import AppText from '../common/AppText';
@@ -40,11 +40,15 @@ export default function PhotoCarousel({
   const [photoIndex, setPhotoIndex] = useState(0);
   const hasSeveralPhotos = photos.length > 1;
   return (
-    <View>
+    <View style={styles.container}>
       <Carousel
         ref={carouselRef}
         data={photos}
         loop={false}
+        // The default mode undoes a drag that ends without velocity, however long it was.
+        snapMode="nearest"
+        snapMomentum={0.15}
+        overscrollEnabled={false}
         scrollEnabled={hasSeveralPhotos}
         renderWindowSize={3}
         keyExtractor={photo => photo.imageKey}
@@ -85,6 +89,7 @@ export default function PhotoCarousel({
 
 const useStyles = createThemedStyles(({ colors }) =>
   StyleSheet.create({
+    container: { gap: SPACING.xs },
     carousel: { borderRadius: RADII.medium, backgroundColor: colors.card },
     row: {
       flexDirection: 'row',

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   findCoverPhoto,
   formatPhotoCredit,
+  isCroppable,
 } from '../../domain/photos/catalogPhotos';
 import { useSubjectPhotos } from '../../hooks/useCatalogPhotos';
 import { useContentWidth } from '../../hooks/useContentWidth';
@@ -19,7 +20,8 @@ interface PhotoHeroProps {
   renderPlaceholder: (size: { width: number; height: number }) => ReactElement;
 }
 
-const HERO_ASPECT_RATIO = 16 / 9;
+const PLACEHOLDER_ASPECT_RATIO = 16 / 9;
+const PHOTO_ASPECT_RATIO = 3 / 2;
 
 export default function PhotoHero({
   subjectKey,
@@ -29,18 +31,19 @@ export default function PhotoHero({
   const styles = useStyles();
   const { outerWidth: width } = useContentWidth();
   const photo = findCoverPhoto(useSubjectPhotos(subjectKey));
+  const aspectRatio = photo ? PHOTO_ASPECT_RATIO : PLACEHOLDER_ASPECT_RATIO;
   return (
     <View style={styles.frame}>
       {renderPlaceholder({
         width,
-        height: Math.round(width / HERO_ASPECT_RATIO),
+        height: Math.round(width / aspectRatio),
       })}
       {photo && (
         <RemotePhoto
           key={photo.imageKey}
           photo={photo}
           subjectName={subjectName}
-          frameAspectRatio={HERO_ASPECT_RATIO}
+          isCropped={isCroppable(photo, aspectRatio)}
         >
           <View style={styles.credit}>
             <AppText variant="caption" color="onViewfinder" numberOfLines={2}>

@@ -1,6 +1,7 @@
 /** One photo of the carousel, with its loading and error states. */
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { isCroppable } from '../../domain/photos/catalogPhotos';
 import { SPACING } from '../../theme/metrics';
 import type { CatalogPhoto } from '../../types/photo';
 import AppText from '../common/AppText';
@@ -15,7 +16,10 @@ interface PhotoSlideProps {
 
 export const SLIDE_ASPECT_RATIO = 4 / 3;
 
-export default function PhotoSlide(photoProps: PhotoSlideProps): ReactElement {
+export default function PhotoSlide({
+  photo,
+  subjectName,
+}: PhotoSlideProps): ReactElement {
   const [hasFailed, setHasFailed] = useState(false);
   const handleError = useCallback(() => setHasFailed(true), []);
   if (hasFailed) {
@@ -35,8 +39,9 @@ export default function PhotoSlide(photoProps: PhotoSlideProps): ReactElement {
     <View style={styles.slide}>
       <Icon name="image-outline" size={40} color="secondaryText" />
       <RemotePhoto
-        {...photoProps}
-        frameAspectRatio={SLIDE_ASPECT_RATIO}
+        photo={photo}
+        subjectName={subjectName}
+        isCropped={isCroppable(photo, SLIDE_ASPECT_RATIO)}
         onError={handleError}
       />
     </View>
@@ -49,6 +54,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.cardGap,
+    padding: SPACING.card,
     overflow: 'hidden',
   },
 });

@@ -3,15 +3,16 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { useConfig } from '../../context/DependencyContext';
 import { getMediaUrl } from '../../domain/media/mediaKey';
-import { isCroppable } from '../../domain/photos/catalogPhotos';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useTheme } from '../../theme/useTheme';
 import type { CatalogPhoto } from '../../types/photo';
 
 interface RemotePhotoProps {
   /** The load state belongs to one photo, so a parent that changes it must set `key`. */
   photo: CatalogPhoto;
   subjectName: string;
-  frameAspectRatio: number;
+  /** When false, the whole photo is displayed over a blurred copy. */
+  isCropped: boolean;
   onError?: () => void;
   /** Displayed over the photo once it has loaded. */
   children?: ReactNode;
@@ -22,10 +23,11 @@ const BACKDROP_BLUR_RADIUS = 20;
 export default function RemotePhoto({
   photo,
   subjectName,
-  frameAspectRatio,
+  isCropped,
   onError,
   children,
 }: RemotePhotoProps): ReactNode {
+  const { colors } = useTheme();
   const { mediaUrl } = useConfig();
   const isOnline = useIsOnline();
   const [isLoaded, setIsLoaded] = useState(false);
@@ -34,7 +36,6 @@ export default function RemotePhoto({
     return null;
   }
   const source = { uri: getMediaUrl(mediaUrl, photo.imageKey) };
-  const isCropped = isCroppable(photo, frameAspectRatio);
   return (
     <>
       {isLoaded && !isCropped && (
@@ -43,7 +44,7 @@ export default function RemotePhoto({
           accessibilityIgnoresInvertColors
           source={source}
           blurRadius={BACKDROP_BLUR_RADIUS}
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.card }]}
         />
       )}
       <Image

@@ -1,7 +1,7 @@
 /** Display rules for catalog photos: the cover photo, the credit and cropping. */
 import type { CatalogPhoto } from '../../types/photo';
 
-const MIN_VISIBLE_FRACTION = 0.7;
+const MIN_VISIBLE_FRACTION = 0.87;
 
 /** The photo for a subject's list row and hero. */
 export function findCoverPhoto<Photo extends CatalogPhoto>(
