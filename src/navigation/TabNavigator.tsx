@@ -73,7 +73,7 @@ export default function TabNavigator(): ReactElement {
         tabBarAllowFontScaling: false,
       }}
     >
-      {TABS.filter(tab => tab.homeRouteName in ROUTE_TABLE).map(tab => (
+      {TABS.map(tab => (
         <Tab.Screen
           key={tab.name}
           name={tab.name}

@@ -64,5 +64,5 @@ export interface RouteDefinition<Name extends RouteName> {
 }
 
 export type RouteTable<ParamList> = {
-  [Name in keyof ParamList & RouteName]?: RouteDefinition<Name>;
+  [Name in keyof ParamList & RouteName]: RouteDefinition<Name>;
 };

@@ -48,6 +48,7 @@ export default function Button({
   const contentColor = CONTENT_COLORS[variant];
   return (
     <Touchable
+      role="button"
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}

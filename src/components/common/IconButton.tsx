@@ -24,6 +24,7 @@ export default function IconButton({
 }: IconButtonProps): ReactElement {
   return (
     <Touchable
+      role="button"
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}

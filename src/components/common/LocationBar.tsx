@@ -13,6 +13,7 @@ export default function LocationBar(): ReactElement {
   const location = useSelectedLocation();
   return (
     <Touchable
+      role="button"
       aria-label={
         location ? `Change my place, ${location.name}` : 'Set my place'
       }

@@ -63,6 +63,7 @@ export default function CandidateHeader({
   }
   return (
     <Touchable
+      role="button"
       aria-label={[name, percentText, groupDescription]
         .filter(Boolean)
         .join(', ')}

@@ -68,6 +68,7 @@ export default function FramingEditor({
           }}
         >
           <Image
+            accessibilityIgnoresInvertColors
             source={{ uri: fileSystem.getFileUri(photo.path) }}
             style={StyleSheet.absoluteFill}
           />

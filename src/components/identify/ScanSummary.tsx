@@ -51,6 +51,7 @@ export default function ScanSummary({
         ]}
       >
         <Image
+          accessibilityIgnoresInvertColors
           source={{ uri: fileSystem.getFileUri(photo.path) }}
           style={{
             width: photo.width * scale,

@@ -73,6 +73,7 @@ export default function Viewfinder({
           style={styles.sideButton}
         />
         <Touchable
+          role="button"
           aria-label="Take photo"
           disabled={isBusy || !capabilities}
           onPress={handleShutterPress}
