@@ -6,6 +6,7 @@ import {
   DAILY_VARIABLES,
   FORECAST_DAY_COUNT,
 } from '../../src/domain/forecast/parseForecastResponse';
+import { registerFailureRoute } from './failureRoute';
 import { generateDailyWeather, type DailyVariable } from './mockWeather';
 
 const MS_PER_DAY = 86_400_000;
@@ -38,16 +39,12 @@ const forecastQuerySchema = z.object({
   timezone: z.enum(['auto', 'GMT']).default('GMT'),
 });
 
-const failureRequestSchema = z.object({
-  failure: z.enum([
-    'none',
-    'rateLimited',
-    'overloaded',
-    'truncatedBody',
-    'nullRainProbability',
-  ]),
-});
-type InjectedFailure = z.infer<typeof failureRequestSchema>['failure'];
+const FAILURES = [
+  'rateLimited',
+  'overloaded',
+  'truncatedBody',
+  'nullRainProbability',
+] as const;
 
 function formatGmtOffset(hours: number): string {
   return hours === 0 ? 'GMT' : `GMT${hours > 0 ? '+' : ''}${hours}`;
@@ -95,20 +92,10 @@ function buildForecastBody(
 export async function registerOpenMeteoMockRoutes(
   app: FastifyInstance,
 ): Promise<void> {
-  let injectedFailure: InjectedFailure = 'none';
-
-  app.put('/failure', async (request, response) => {
-    const result = failureRequestSchema.safeParse(request.body);
-    if (!result.success) {
-      return response
-        .code(400)
-        .send({ error: true, reason: z.prettifyError(result.error) });
-    }
-    injectedFailure = result.data.failure;
-    return result.data;
-  });
+  const getInjectedFailure = registerFailureRoute(app, FAILURES);
 
   app.get('/v1/forecast', async (request, response) => {
+    const injectedFailure = getInjectedFailure();
     if (injectedFailure === 'rateLimited') {
       return response
         .code(429)
