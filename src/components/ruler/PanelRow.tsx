@@ -42,6 +42,7 @@ export default function PanelRow({
   }
   return (
     <Touchable
+      role="button"
       aria-label={`${title}: ${message}`}
       onPress={() => onPress()}
       style={styles.row}

@@ -54,6 +54,7 @@ export default function ReadingTiles({
   return (
     <View style={styles.row}>
       <Touchable
+        role="button"
         aria-label={`Change the scale, ${reference.name}, ${referenceLengthText}`}
         onPress={onReferencePress}
         style={isLargeText ? styles.fullWidthCell : styles.cell}

@@ -8,7 +8,7 @@ interface MarkSnapshot {
   selectedIndex: number;
 }
 
-export interface MarkHistory extends MarkSnapshot {
+interface MarkHistory extends MarkSnapshot {
   undoStack: readonly MarkSnapshot[];
   /** Consecutive nudges of one mark share an undo step. */
   isNudging: boolean;

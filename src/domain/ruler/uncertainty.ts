@@ -3,7 +3,6 @@ import type { Size } from '../../types/device';
 import type { DrawingPoint } from '../../types/drawing';
 import type { MarkPosition, RulerReference } from '../../types/ruler';
 import { RADIANS_PER_DEGREE } from '../geography/distance';
-import { calculateDistance } from './geometry';
 import { calculateSpanLengthMm } from './spanLength';
 
 export interface MeasurementContext {
