@@ -31,8 +31,8 @@ export function checkLayer(
   ) {
     return [`silhouetteKey "${layer.silhouetteKey}" is not in silhouettes.csv`];
   }
-  // react-native-svg throws in native code on malformed path data; svgpath returns no segments for it.
-  if (layer.type === 'path' && svgpath(layer.path).toString() === '') {
+  // react-native-svg throws in native code on malformed path data.
+  if (layer.type === 'path' && svgpath(layer.path).err !== '') {
     return [`path "${layer.path}" is not valid SVG path data`];
   }
   return [];

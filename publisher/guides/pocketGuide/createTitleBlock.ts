@@ -21,7 +21,7 @@ const INSTRUCTIONS =
   'Lay the page beside a print, never on it. Each drawing is the right foot of a typical adult, and sizes are length × width on the floor of the print. ' +
   'Soft ground and melting snow make prints larger. Never follow the fresh trail of an animal that could hurt you.';
 const DISCLAIMER =
-  'Drawings, text and sizes marked “approx.” are model-made, with no specialist review. The app names the source of every other size.';
+  'The drawings, the text and any “approx.” size are model-made, with no specialist review. The app names the source of every other size.';
 
 const CONTENTS_COLUMN_COUNT = 3;
 const CONTENTS_COLUMN_GAP = 16;

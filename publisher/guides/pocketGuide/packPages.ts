@@ -57,5 +57,8 @@ export function packPages(
       pages.push([block]);
     }
   }
-  return pages.map(pageBlocks => arrangePage(pageBlocks, columnWidth));
+  return pages.map(pageBlocks => ({
+    ...arrangePage(pageBlocks, columnWidth),
+    width: content.width,
+  }));
 }

@@ -6,9 +6,8 @@ import { createColumnBlock, createTextBlock } from '../../media/pdfBlocks';
 import { renderPdf, type PdfDocument } from '../../media/renderPdf';
 import { PAGE_MARGIN } from '../../media/statusSheet/sheetStyles';
 import type { PocketGuide } from './composePocketGuide';
-import { createDrawingBlocks } from './createDrawingBlocks';
 import { createFooterBlock } from './createFooterBlock';
-import { createSpeciesBlock } from './createSpeciesBlock';
+import { createSpeciesBlocks } from './createSpeciesBlocks';
 import { createTitleBlock } from './createTitleBlock';
 import { packPages, type PackedPage } from './packPages';
 import {
@@ -28,9 +27,7 @@ function createFootprintPages(
 ): PackedPage[] {
   const speciesEntries = guide.species.map(species => ({
     label: species.commonName,
-    blocks: createDrawingBlocks(document, species, layout).map(drawingBlock =>
-      createSpeciesBlock(document, species, drawingBlock, layout),
-    ),
+    blocks: createSpeciesBlocks(document, species, layout),
   }));
   // Packing wide and tall blocks first lets the small ones fill the gaps.
   const sortedBlocks = sort(
@@ -96,6 +93,20 @@ function createSimilarPairPages(
   return packPages([headingBlock, ...pairBlocks], layout);
 }
 
+/** The similar pairs share the last footprint page when all of them fit under it. */
+function createPages(
+  document: PdfDocument,
+  guide: PocketGuide,
+  layout: PageLayout,
+): PackedPage[] {
+  const footprintPages = createFootprintPages(document, guide, layout);
+  const finalBlocks = [
+    ...footprintPages.slice(-1),
+    ...createSimilarPairPages(document, guide, layout),
+  ];
+  return [...footprintPages.slice(0, -1), ...packPages(finalBlocks, layout)];
+}
+
 export function renderPocketGuide(
   guide: PocketGuide,
   paperSize: PaperSize,
@@ -104,10 +115,7 @@ export function renderPocketGuide(
   const { page, content } = layout;
 
   function drawPages(document: PdfDocument): void {
-    const pageBlocks = [
-      ...createFootprintPages(document, guide, layout),
-      ...createSimilarPairPages(document, guide, layout),
-    ];
+    const pageBlocks = createPages(document, guide, layout);
     pageBlocks.forEach((pageBlock, pageIndex) => {
       const pageLabel = `${guide.title} · ${PAPER_SIZE_LABELS[paperSize]} · ${
         pageIndex + 1

@@ -1,4 +1,4 @@
-/** The footprints of one species: at true size where they fit the page, else at a stated scale. */
+/** A row of footprints at one scale, each with a caption that states the scale. */
 import { calculateFootprintLayout } from '../../../src/domain/drawing/footprintLayout';
 import { DAYLIGHT_COLORS } from '../../../src/theme/colors';
 import {
@@ -12,19 +12,17 @@ import {
   type PdfBlock,
 } from '../../media/pdfBlocks';
 import type { PdfDocument } from '../../media/renderPdf';
-import type { PocketGuideFoot, PocketGuideSpecies } from './composePocketGuide';
-import { BLOCK_GAP, GUIDE_TEXT_STYLES, type PageLayout } from './pageLayout';
+import type { PocketGuideFoot } from './composePocketGuide';
+import { BLOCK_GAP, GUIDE_TEXT_STYLES } from './pageLayout';
 
 /** A mid tone, because a true-size footprint in the artwork color uses a lot of ink. */
 export const FOOTPRINT_COLOR = DAYLIGHT_COLORS.controlBorder;
 
 /** Keeps the caption of a tiny footprint on one line. */
 const MIN_FOOT_WIDTH = 76;
-/** The height that the drawings leave on a page for the species' text. */
-const RESERVED_TEXT_HEIGHT = 90;
 
 /** A `scaleDivisor` of 2 draws at half of true size. */
-function createFeetBlock(
+export function createFeetBlock(
   document: PdfDocument,
   feet: readonly PocketGuideFoot[],
   scaleDivisor: number,
@@ -68,42 +66,4 @@ function createFeetBlock(
     return createColumnBlock([drawingBlock, captionBlock], 4);
   });
   return createRowBlock(footBlocks, BLOCK_GAP);
-}
-
-/** Returns one block, or one for each foot when two distinct feet do not fit side by side. */
-export function createDrawingBlocks(
-  document: PdfDocument,
-  { feet, hasDistinctFeet }: PocketGuideSpecies,
-  { content, columnWidth }: PageLayout,
-): PdfBlock[] {
-  function isWithinLimits(block: PdfBlock, maxWidth: number): boolean {
-    return (
-      block.width <= maxWidth &&
-      block.height <= content.height - RESERVED_TEXT_HEIGHT
-    );
-  }
-
-  function createFittedBlock(foot: PocketGuideFoot): PdfBlock {
-    let scaleDivisor = 1;
-    while (
-      !isWithinLimits(
-        createFeetBlock(document, [foot], scaleDivisor),
-        content.width,
-      )
-    ) {
-      scaleDivisor += 1;
-    }
-    return createFeetBlock(document, [foot], scaleDivisor);
-  }
-
-  // Two similar feet are both drawn only when they fit one column.
-  const allFeetBlock = createFeetBlock(document, feet, 1);
-  if (
-    isWithinLimits(allFeetBlock, hasDistinctFeet ? content.width : columnWidth)
-  ) {
-    return [allFeetBlock];
-  }
-  return feet
-    .filter(({ isLarger }) => isLarger || hasDistinctFeet)
-    .map(createFittedBlock);
 }
