@@ -7,10 +7,15 @@ import {
 } from '../../publisher/content/contentSource';
 import { listMediaAssets } from '../../publisher/media/listMediaAssets';
 import type { MediaAsset } from '../../publisher/media/mediaAsset';
+import { VERSION_FILE_KEY } from '../../src/domain/catalog/bundleFormat';
 import { removeContentHash } from '../../src/domain/media/mediaKey';
+import { CATALOG_SCHEMA_VERSION } from '../../src/types/catalog';
 import { buildMockMapStyle } from './mockMapStyle';
 import { registerXenoCantoMockRoutes } from './xenoCantoMockRoutes';
 
+const VERSION_FILE_URL = `/api/v1/media/${VERSION_FILE_KEY}`;
+/** No bundled catalog is older than this, so the app finds no update. */
+const INITIAL_MANIFEST = { schemaVersion: CATALOG_SCHEMA_VERSION, version: 1 };
 const PDF_URL_PATTERN = /^\/api\/v1\/media\/(.+\.pdf)$/;
 
 /** Keys omit the hash, so a PDF still opens when content/ has changed since the catalog was built. */
@@ -30,8 +35,11 @@ export async function registerMediaMockRoutes(
     source.loadOnce(buildMockMapStyle),
   );
 
-  // The backend serves published files itself, so only an unpublished PDF is rendered here.
+  // The backend serves published files itself, so only unpublished ones reach this handler.
   app.setNotFoundHandler(async (request, response) => {
+    if (request.url === VERSION_FILE_URL) {
+      return response.code(200).send(INITIAL_MANIFEST);
+    }
     const mediaKey = PDF_URL_PATTERN.exec(request.url)?.[1];
     const asset =
       mediaKey &&

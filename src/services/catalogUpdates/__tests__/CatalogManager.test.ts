@@ -1,5 +1,4 @@
 /** Tests which catalog is active after updates, app updates and damage. */
-import { Buffer } from 'node:buffer';
 import { z } from 'zod';
 import {
   BUNDLED_SPECIES_NAME,
