@@ -19,7 +19,7 @@ interface ContentsEntry {
 
 const INSTRUCTIONS =
   'Lay the page beside a print, never on it. Each drawing is the right foot of a typical adult, and sizes are length × width on the floor of the print. ' +
-  'Soft ground and melting snow make prints larger. Never follow the fresh trail of an animal that could hurt you.';
+  'Close relatives share one outline, so see the last page to tell them apart. Soft ground and melting snow make prints larger. Never follow the fresh trail of an animal that could hurt you.';
 const DISCLAIMER =
   'The drawings, the text and any “approx.” size are model-made, with no specialist review. The app names the source of every other size.';
 
