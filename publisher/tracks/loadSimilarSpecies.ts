@@ -18,7 +18,7 @@ const MEASUREMENT_PATTERN = /\d\s*(mm|cm|m|in|inch|inches|ft|feet)\b/i;
 const pairRowSchema = z.object({
   scientificName: textCell,
   similarScientificName: textCell,
-  decidingTrait: textCell.refine(
+  diagnosticTrait: textCell.refine(
     text => !MEASUREMENT_PATTERN.test(text),
     'expected no measurement, because prose is not converted between unit systems',
   ),
@@ -56,7 +56,10 @@ export function loadSimilarSpecies(
     const second = speciesByScientificName.get(row.similarScientificName);
     // loadFootprintRecords reports a name in tracks.csv that species.csv lacks.
     return first && second
-      ? { speciesIds: [first.id, second.id], decidingTrait: row.decidingTrait }
+      ? {
+          speciesIds: [first.id, second.id],
+          diagnosticTrait: row.diagnosticTrait,
+        }
       : [];
   });
 }

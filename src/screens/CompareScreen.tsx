@@ -18,7 +18,7 @@ export default function CompareScreen({
   const comparisonQuery = useFootprintComparison(speciesIds);
   return (
     <QueryBoundary query={comparisonQuery}>
-      {({ species: comparedSpecies, illustratedRecords, decidingTraits }) => (
+      {({ species: comparedSpecies, illustratedRecords, diagnosticTraits }) => (
         <ScrollScreen>
           {illustratedRecords.length > 0 && (
             <ComparisonPanel
@@ -27,7 +27,7 @@ export default function CompareScreen({
             />
           )}
           <Section title="What decides it">
-            {decidingTraits.map(({ firstSpecies, secondSpecies, text }) => (
+            {diagnosticTraits.map(({ firstSpecies, secondSpecies, text }) => (
               <Card key={`${firstSpecies.id} ${secondSpecies.id}`}>
                 <AppText variant="cardTitle">
                   {firstSpecies.commonName} or {secondSpecies.commonName}?
@@ -35,7 +35,7 @@ export default function CompareScreen({
                 <AppText>{text}</AppText>
               </Card>
             ))}
-            {decidingTraits.length === 0 && (
+            {diagnosticTraits.length === 0 && (
               <AppText>
                 The guide lists no single deciding trait for these. Go by the
                 figures below, and by where each one lives.

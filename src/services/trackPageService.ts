@@ -1,6 +1,6 @@
 /** Joins footprint records, drawings and similar species for the species page and Compare. */
 import {
-  listDecidingTraits,
+  listDiagnosticTraits,
   MAX_COMPARED_COUNT,
 } from '../domain/tracks/comparison';
 import { listSimilarSpecies } from '../domain/tracks/similarSpecies';
@@ -75,7 +75,7 @@ export async function loadSimilarCandidates(
     similarSpecies.map(async similar => {
       const candidate = await loadIllustratedRecord(catalog, similar.speciesId);
       return candidate
-        ? [{ ...candidate, decidingTrait: similar.decidingTrait }]
+        ? [{ ...candidate, diagnosticTrait: similar.diagnosticTrait }]
         : [];
     }),
   );
@@ -99,6 +99,6 @@ export async function loadFootprintComparison(
   return {
     species,
     illustratedRecords: records.filter(record => record !== null),
-    decidingTraits: listDecidingTraits(species, pairs),
+    diagnosticTraits: listDiagnosticTraits(species, pairs),
   };
 }

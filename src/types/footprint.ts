@@ -98,7 +98,7 @@ export type TaxonFootprintTable = Readonly<
 
 export const similarSpeciesPairSchema = z.object({
   speciesIds: z.tuple([z.string(), z.string()]),
-  decidingTrait: z.string(),
+  diagnosticTrait: z.string(),
 });
 export type SimilarSpeciesPair = z.infer<typeof similarSpeciesPairSchema>;
 
@@ -148,10 +148,10 @@ export type SpeciesTracks =
   | { level: 'taxon'; taxonFootprint: TaxonFootprint; form: FootprintForm };
 
 export interface SimilarCandidate extends FootprintCandidate {
-  decidingTrait: string;
+  diagnosticTrait: string;
 }
 
-export interface DecidingTrait {
+export interface DiagnosticTrait {
   firstSpecies: SpeciesSummary;
   secondSpecies: SpeciesSummary;
   text: string;
@@ -162,5 +162,5 @@ export interface FootprintComparison {
   /** Omits a species that has no footprint record. */
   illustratedRecords: IllustratedRecord[];
   /** One item for each pair of `species` that the catalog lists as similar. */
-  decidingTraits: DecidingTrait[];
+  diagnosticTraits: DiagnosticTrait[];
 }

@@ -42,7 +42,7 @@ export interface PocketGuide {
   title: string;
   summary: string;
   species: PocketGuideSpecies[];
-  similarPairs: { title: string; decidingTrait: string }[];
+  similarPairs: { title: string; diagnosticTrait: string }[];
 }
 
 const MIN_DISTINCT_LENGTH_RATIO = 1.35;
@@ -117,9 +117,9 @@ export function composePocketGuide(
   const similarPairs = source
     .loadOnce(loadSimilarSpecies)
     .filter(({ speciesIds }) => speciesIds.every(id => namesById.has(id)))
-    .map(({ speciesIds, decidingTrait }) => ({
+    .map(({ speciesIds, diagnosticTrait }) => ({
       title: `${speciesIds.map(id => namesById.get(id)).join(' or ')}?`,
-      decidingTrait,
+      diagnosticTrait,
     }));
   return { title: guide.title, summary: guide.summary, species, similarPairs };
 }

@@ -71,7 +71,7 @@ function createSimilarPairPages(
     layout.content.width,
     GUIDE_TEXT_STYLES.heading,
   );
-  const pairBlocks = similarPairs.map(({ title, decidingTrait }) =>
+  const pairBlocks = similarPairs.map(({ title, diagnosticTrait }) =>
     createColumnBlock(
       [
         createTextBlock(
@@ -82,7 +82,7 @@ function createSimilarPairPages(
         ),
         createTextBlock(
           document,
-          decidingTrait,
+          diagnosticTrait,
           layout.columnWidth,
           GUIDE_TEXT_STYLES.description,
         ),

@@ -6,7 +6,7 @@ import { createContentSource } from '../../content/contentSource';
 import { loadSimilarSpecies } from '../loadSimilarSpecies';
 import { formatTracksCsv } from './trackFixtures';
 
-const HEADER = 'scientificName,similarScientificName,decidingTrait';
+const HEADER = 'scientificName,similarScientificName,diagnosticTrait';
 
 function loadPairs(...rows: string[]) {
   const directory = createTemporaryDirectory({

@@ -2,7 +2,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { getCandidateName } from '../../domain/identify/candidateAdvice';
 import type { RefinedCandidate } from '../../domain/identify/refineCandidates';
-import { findDecidingTrait } from '../../domain/tracks/similarSpecies';
+import { findDiagnosticTrait } from '../../domain/tracks/similarSpecies';
 import { useSimilarSpeciesPairs } from '../../hooks/useSimilarSpeciesPairs';
 import type { IdentifyMode } from '../../types/identification';
 import Notice from '../common/Notice';
@@ -19,9 +19,9 @@ export default function CloseCandidatesNotice({
   children,
 }: CloseCandidatesNoticeProps): ReactElement {
   const similarPairs = useSimilarSpeciesPairs().data ?? [];
-  const decidingTrait =
+  const diagnosticTrait =
     mode === 'print' && first.species && second.species
-      ? findDecidingTrait(similarPairs, first.species.id, second.species.id)
+      ? findDiagnosticTrait(similarPairs, first.species.id, second.species.id)
       : null;
   return (
     <Notice
@@ -31,7 +31,7 @@ export default function CloseCandidatesNotice({
         second,
       )}`}
       message={
-        decidingTrait ??
+        diagnosticTrait ??
         'The photo doesn’t settle it. Check the points under each name.'
       }
     >

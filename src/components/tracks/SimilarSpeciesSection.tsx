@@ -41,7 +41,7 @@ export default function SimilarSpeciesSection({
   function renderCandidate({
     species,
     record,
-    decidingTrait,
+    diagnosticTrait,
   }: SimilarCandidate): ReactElement {
     const [foot] = record.feet;
     return (
@@ -70,7 +70,7 @@ export default function SimilarSpeciesSection({
             }
           />
         </View>
-        <AppText>{decidingTrait}</AppText>
+        <AppText>{diagnosticTrait}</AppText>
       </Card>
     );
   }

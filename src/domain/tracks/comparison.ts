@@ -1,7 +1,10 @@
 /** Chooses the species of a comparison and lists their diagnostic traits. */
-import type { DecidingTrait, SimilarSpeciesPair } from '../../types/footprint';
+import type {
+  DiagnosticTrait,
+  SimilarSpeciesPair,
+} from '../../types/footprint';
 import type { SpeciesSummary } from '../../types/species';
-import { findDecidingTrait } from './similarSpecies';
+import { findDiagnosticTrait } from './similarSpecies';
 
 const MIN_COMPARED_COUNT = 2;
 export const MAX_COMPARED_COUNT = 3;
@@ -24,13 +27,17 @@ export function chooseComparedSpecies(
   return [...selectedSpecies, ...otherSpecies].slice(0, comparedCount);
 }
 
-export function listDecidingTraits(
+export function listDiagnosticTraits(
   species: readonly SpeciesSummary[],
   pairs: readonly SimilarSpeciesPair[],
-): DecidingTrait[] {
+): DiagnosticTrait[] {
   return species.flatMap((firstSpecies, index) =>
     species.slice(index + 1).flatMap(secondSpecies => {
-      const text = findDecidingTrait(pairs, firstSpecies.id, secondSpecies.id);
+      const text = findDiagnosticTrait(
+        pairs,
+        firstSpecies.id,
+        secondSpecies.id,
+      );
       return text === null ? [] : { firstSpecies, secondSpecies, text };
     }),
   );

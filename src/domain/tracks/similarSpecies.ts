@@ -4,7 +4,7 @@ import type { SpeciesPresence, SpeciesSummary } from '../../types/species';
 
 interface SimilarSpecies {
   speciesId: string;
-  decidingTrait: string;
+  diagnosticTrait: string;
 }
 
 export function listSimilarSpecies(
@@ -13,14 +13,14 @@ export function listSimilarSpecies(
 ): SimilarSpecies[] {
   return pairs
     .filter(({ speciesIds }) => speciesIds.includes(speciesId))
-    .map(({ speciesIds: [firstId, secondId], decidingTrait }) => ({
+    .map(({ speciesIds: [firstId, secondId], diagnosticTrait }) => ({
       speciesId: firstId === speciesId ? secondId : firstId,
-      decidingTrait,
+      diagnosticTrait,
     }));
 }
 
 /** The order of the two ids does not matter. Null when the pair is not listed. */
-export function findDecidingTrait(
+export function findDiagnosticTrait(
   pairs: readonly SimilarSpeciesPair[],
   firstSpeciesId: string,
   secondSpeciesId: string,
@@ -28,7 +28,7 @@ export function findDecidingTrait(
   const similarSpecies = listSimilarSpecies(pairs, firstSpeciesId).find(
     ({ speciesId }) => speciesId === secondSpeciesId,
   );
-  return similarSpecies?.decidingTrait ?? null;
+  return similarSpecies?.diagnosticTrait ?? null;
 }
 
 export function moveOutOfRangeLast<Item extends { species: SpeciesSummary }>(

@@ -6,7 +6,7 @@ import {
   loadSimilarSpeciesPairs,
 } from '../../../services/trackService';
 import { rankSpeciesByFootprint } from '../rankSpeciesByFootprint';
-import { findDecidingTrait } from '../similarSpecies';
+import { findDiagnosticTrait } from '../similarSpecies';
 
 const catalog = openBundledCatalog();
 const CANID = { shape: 'ovalPaw', toeCount: 4, hasClaws: true };
@@ -123,7 +123,7 @@ describe('ranking in Africa', () => {
   );
 });
 
-describe('findDecidingTrait', () => {
+describe('findDiagnosticTrait', () => {
   it.each([
     ['canis-familiaris', 'canis-latrans', /trail runs straight/],
     ['canis-lupus', 'canis-familiaris', /one print cannot decide/],
@@ -144,12 +144,16 @@ describe('findDecidingTrait', () => {
     'returns the trait that separates %s from %s',
     async (firstId, secondId, expectedText) => {
       const pairs = await loadSimilarSpeciesPairs(catalog);
-      expect(findDecidingTrait(pairs, firstId, secondId)).toMatch(expectedText);
+      expect(findDiagnosticTrait(pairs, firstId, secondId)).toMatch(
+        expectedText,
+      );
     },
   );
 
   it('returns null for an unlisted pair', async () => {
     const pairs = await loadSimilarSpeciesPairs(catalog);
-    expect(findDecidingTrait(pairs, 'vulpes-vulpes', 'bos-taurus')).toBeNull();
+    expect(
+      findDiagnosticTrait(pairs, 'vulpes-vulpes', 'bos-taurus'),
+    ).toBeNull();
   });
 });
