@@ -1,7 +1,8 @@
 /** Runs one of Google's MobileNetV2 networks in ONNX Runtime. */
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { InferenceSession, Tensor } from 'onnxruntime-node';
+import { Tensor } from 'onnxruntime-node';
+import { createSession } from '../createSession';
 import type { DecodedImage } from '../types';
 import { type ClassRange, convertMobileNet } from './convertMobileNet';
 import { NETWORK_FILES, type NetworkName } from './modelFiles';
@@ -48,9 +49,8 @@ export async function loadMobileNet(
 ): Promise<MobileNet> {
   const { fileName } = NETWORK_FILES[networkName].weights;
   const bytes = await readFile(path.join(modelDirectory, fileName));
-  const session = await InferenceSession.create(
+  const session = await createSession(
     convertMobileNet(readTfliteModel(bytes), mappedClasses),
-    { intraOpNumThreads: 1 },
   );
   return {
     async runInference(image) {

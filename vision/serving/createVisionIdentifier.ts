@@ -4,6 +4,7 @@ import Piscina from 'piscina';
 import 'sharp';
 import type { IdentifyMode } from '../../src/types/identification';
 import { type Identifier, ImageDecodeError } from '../../src/types/identifier';
+import '../disableTelemetry';
 import type { WorkerResult } from './worker';
 
 export interface VisionIdentifier extends Identifier {

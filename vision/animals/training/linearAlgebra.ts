@@ -1,5 +1,6 @@
 /** The matrix operations of linear discriminant analysis. A matrix is an array of rows. */
-import { InferenceSession, Tensor } from 'onnxruntime-node';
+import { Tensor } from 'onnxruntime-node';
+import { createSession } from '../../createSession';
 import { OnnxGraphBuilder } from '../../pretrained/OnnxGraphBuilder';
 import { addScaledVector, calculateDotProduct } from '../../statistics/vectors';
 
@@ -12,9 +13,8 @@ export async function calculateGramMatrix(rows: Matrix): Promise<Matrix> {
   rows.forEach((row, index) => values.set(row, index * size));
   const graph = new OnnxGraphBuilder();
   graph.addNode('Gemm', ['rows', 'rows'], 'product', { transA: 1 });
-  const session = await InferenceSession.create(
+  const session = await createSession(
     graph.serializeModel(['rows'], ['product']),
-    { intraOpNumThreads: 1 },
   );
   const { product } = await session.run({
     rows: new Tensor(values, [rows.length, size]),

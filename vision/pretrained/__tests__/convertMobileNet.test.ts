@@ -2,7 +2,8 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { Builder } from 'flatbuffers';
-import { InferenceSession, Tensor } from 'onnxruntime-node';
+import { Tensor } from 'onnxruntime-node';
+import { createSession } from '../../createSession';
 import { convertMobileNet, OPERATOR_CODES } from '../convertMobileNet';
 import { TENSOR_TYPES } from '../dequantize';
 import { readTfliteModel } from '../readTfliteModel';
@@ -102,9 +103,8 @@ function createTfliteFile() {
 
 /** Each channel is one row of two pixels. */
 async function runModel(firstChannel, secondChannel) {
-  const session = await InferenceSession.create(
+  const session = await createSession(
     convertMobileNet(readTfliteModel(createTfliteFile()), [1, 1]),
-    { intraOpNumThreads: 1 },
   );
   return session.run({
     image: new Tensor(

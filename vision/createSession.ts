@@ -1,0 +1,7 @@
+/** Creates every ONNX Runtime session: single-threaded, and without telemetry. */
+import './disableTelemetry';
+import { InferenceSession } from 'onnxruntime-node';
+
+export function createSession(model: Uint8Array): Promise<InferenceSession> {
+  return InferenceSession.create(model, { intraOpNumThreads: 1 });
+}
