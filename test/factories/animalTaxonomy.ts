@@ -18,6 +18,7 @@ function createTaxonRow(
     name,
     reason,
     type: 'mammal',
+    speciesCount: 1,
     imagenet: [],
     bird: [],
     insect: [],

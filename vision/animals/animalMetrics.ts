@@ -58,6 +58,34 @@ function hasConfidentError(outcome: AnimalOutcome): boolean {
   return isConfident({ ...outcome, candidates });
 }
 
+function isUntrainedAnimal({ lineage, trainedNames }: AnimalOutcome): boolean {
+  return lineage.length > 0 && !lineage.some(name => trainedNames.has(name));
+}
+
+export function createUntrainedErrorMetric(
+  outcomes: readonly AnimalOutcome[],
+): Metric {
+  return createProportionMetric(
+    'Untrained animals: a wrong name at 0.4 or more',
+    outcomes.filter(isUntrainedAnimal).map(hasConfidentError),
+    { max: 0.15 },
+  );
+}
+
+export function createTopCalibrationMetric(
+  outcomes: readonly AnimalOutcome[],
+): Metric {
+  const predictions = outcomes
+    .filter(
+      ({ lineage, candidates }) => lineage.length > 0 && candidates.length > 0,
+    )
+    .map(outcome => ({
+      confidence: outcome.candidates[0].confidence,
+      isCorrect: isCorrect(outcome),
+    }));
+  return createCalibrationMetric('Expected calibration error', predictions);
+}
+
 export function calculateAnimalMetrics(
   outcomes: readonly AnimalOutcome[],
   taxonomy: Taxonomy,
@@ -65,19 +93,9 @@ export function calculateAnimalMetrics(
   const animals = outcomes.filter(({ lineage }) => lineage.length > 0);
   const negatives = outcomes.filter(({ lineage }) => lineage.length === 0);
   const fieldPhotos = animals.filter(outcome => outcome.isFieldPhoto);
-  const untrained = animals.filter(
-    ({ lineage, trainedNames }) =>
-      !lineage.some(name => trainedNames.has(name)),
-  );
-  const untrainedBirds = untrained.filter(
-    ({ lineage }) => taxonomy.get(lineage[0])?.bird.length,
-  );
-  const predictions = animals
-    .filter(({ candidates }) => candidates.length > 0)
-    .map(outcome => ({
-      confidence: outcome.candidates[0].confidence,
-      isCorrect: isCorrect(outcome),
-    }));
+  const untrainedBirds = animals
+    .filter(isUntrainedAnimal)
+    .filter(({ lineage }) => taxonomy.get(lineage[0])?.bird.length);
   return [
     createProportionMetric('Top 1', animals.map(isLabelCorrect), { min: 0.75 }),
     createProportionMetric(
@@ -106,16 +124,12 @@ export function calculateAnimalMetrics(
       'Field photos: top 1 at the rank shown',
       fieldPhotos.map(isCorrect),
     ),
-    createProportionMetric(
-      'Untrained animals: a wrong name at 0.4 or more',
-      untrained.map(hasConfidentError),
-      { max: 0.15 },
-    ),
+    createUntrainedErrorMetric(outcomes),
     createProportionMetric(
       'No animal: any name at 0.4 or more',
       negatives.map(isConfident),
       { max: 0.05 },
     ),
-    createCalibrationMetric('Expected calibration error', predictions),
+    createTopCalibrationMetric(outcomes),
   ];
 }

@@ -61,6 +61,18 @@ function mapHeadClasses(
   );
 }
 
+/** The larger a taxon's genus and family, the more likely a photo shows a relative that no classifier knows. */
+function summarizeTaxon(taxon: Taxon): number[] {
+  const [, parent = taxon, family = parent] = taxon.lineage;
+  return [
+    Number(isSpeciesName(taxon.scientificName)),
+    Number(family === taxon),
+    LOGIT_SCALE * Math.log(parent.speciesCount),
+    LOGIT_SCALE * Math.log(family.speciesCount),
+    ...['mammal', 'bird', 'insect'].map(type => Number(taxon.type === type)),
+  ];
+}
+
 function summarizeSupport(
   distribution: TaxonDistribution,
   taxon: Taxon,
@@ -146,11 +158,7 @@ export function createEvidenceCollector(
           taxon,
         ),
         ...summarizeTypicality(headScores, taxon),
-        Number(isSpeciesName(taxon.scientificName)),
-        Number(taxon.parentName === ''),
-        ...['mammal', 'bird', 'insect'].map(type =>
-          Number(taxon.type === type),
-        ),
+        ...summarizeTaxon(taxon),
       ),
     }));
   };

@@ -7,10 +7,10 @@ import { isSpeciesName, type Taxon } from './taxonomy';
 
 /** A group is named in place of its best member when the group is this likely and the member this unlikely. */
 const MIN_GROUP_CONFIDENCE = 0.75;
-const MIN_MEMBER_CONFIDENCE = 0.25;
+const MIN_MEMBER_CONFIDENCE = 0.15;
 /** A member with less than this share of its group's confidence is never named. */
 const MIN_MEMBER_SHARE = 0.1;
-const MIN_CONFIDENCE = 0.05;
+const MIN_CONFIDENCE = 0.03;
 
 export interface ScoredTaxon {
   taxon: Taxon;

@@ -12,6 +12,8 @@ export const taxonRowSchema = z.object({
   /** Empty for a group that has no English name. */
   name: z.string(),
   type: speciesTypeSchema,
+  /** The number of known species in the taxon, including those that no classifier can name. */
+  speciesCount: z.coerce.number(),
   reason: z.string(),
   imagenet: classIndexesSchema,
   bird: classIndexesSchema,

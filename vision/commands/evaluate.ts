@@ -11,6 +11,16 @@ const EVALUATORS = {
 };
 
 runCommand(async () => {
-  const { mode, options } = parseArguments(process.argv.slice(2), 'negatives');
-  console.log(formatReport(await EVALUATORS[mode](options)));
+  const { mode, minAccuracy, options } = parseArguments(
+    process.argv.slice(2),
+    'negatives',
+  );
+  const metrics = await EVALUATORS[mode](options);
+  console.log(formatReport(metrics));
+  const [{ name, value }] = metrics;
+  if (value < minAccuracy) {
+    throw new Error(
+      `"${name}" must be at least ${minAccuracy}, received ${value}`,
+    );
+  }
 });

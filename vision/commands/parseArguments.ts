@@ -12,6 +12,7 @@ import { getModelDirectory } from './runCommand';
 
 const USAGE = `Usage:
   npm run eval -- --mode print|animal PHOTO_DIRECTORY [--negatives DIRECTORY]
+    [--min-accuracy FRACTION]
   npm run train -- --mode print|animal PHOTO_DIRECTORY [--negatives DIRECTORY]
     [--seed N] [--steps N] [--cache DIRECTORY] [--output DIRECTORY]`;
 
@@ -20,6 +21,7 @@ const directorySchema = z.string().transform(value => path.resolve(value));
 const flagsSchema = z.object({
   mode: identifyModeSchema,
   negatives: directorySchema.optional(),
+  'min-accuracy': z.coerce.number().min(0).max(1).default(0),
   cache: directorySchema.optional(),
   output: directorySchema.optional(),
   seed: z.coerce.number().int().min(0).default(1),
@@ -28,6 +30,8 @@ const flagsSchema = z.object({
 
 interface CommandArguments {
   mode: IdentifyMode;
+  /** The least result that eval accepts in the first row of its report. */
+  minAccuracy: number;
   options: TrainingOptions;
 }
 
@@ -55,6 +59,7 @@ export function parseArguments(
   const photoDirectory = path.resolve(positionals[0]);
   return {
     mode: flags.mode,
+    minAccuracy: flags['min-accuracy'],
     options: {
       photoDirectory,
       negativeDirectory:

@@ -1,19 +1,20 @@
 /** Formats metrics as a Markdown table. */
-import type { Metric } from './metrics';
+import { isTargetMet, type Metric } from './metrics';
 
 function formatPercent(value: number): string {
   return `${(100 * value).toFixed(1)}%`;
 }
 
-function formatTarget({ value, target, sampleCount }: Metric): string {
+function formatTarget(metric: Metric): string {
+  const { target, sampleCount } = metric;
   if (target === null || sampleCount === 0) {
     return '';
   }
-  const [description, isMet] =
+  const description =
     'min' in target
-      ? [`at least ${formatPercent(target.min)}`, value >= target.min]
-      : [`at most ${formatPercent(target.max)}`, value <= target.max];
-  return `${description}: ${isMet ? 'met' : 'missed'}`;
+      ? `at least ${formatPercent(target.min)}`
+      : `at most ${formatPercent(target.max)}`;
+  return `${description}: ${isTargetMet(metric) ? 'met' : 'missed'}`;
 }
 
 function formatCells(metric: Metric): string[] {

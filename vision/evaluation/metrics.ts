@@ -21,6 +21,13 @@ export interface Metric {
   target: MetricTarget | null;
 }
 
+export function isTargetMet({ value, target }: Metric): boolean {
+  if (target === null) {
+    return true;
+  }
+  return 'min' in target ? value >= target.min : value <= target.max;
+}
+
 /** Measures the proportion of `outcomes` that are true. */
 export function createProportionMetric(
   name: string,

@@ -17,49 +17,49 @@ interface TaxonomySources {
   photoLabels: string[];
 }
 
-/** Leaves out a group with one known species, unless it is a label: naming it says no more than the species. */
-function listInformativeNames({
-  checklist,
-  networkClasses,
-  photoLabels,
-}: TaxonomySources): Set<string> {
-  const labels = [...networkClasses.map(({ label }) => label), ...photoLabels];
-  const names = new Set(
-    labels.map(label => checklist.resolveLineage(label)[0]),
-  );
-  const seenGroups = new Set<string>();
-  for (const name of new Set([...checklist.speciesNames, ...names])) {
+function countSpeciesByGroup(
+  checklist: Checklist,
+  labeledNames: Set<string>,
+): Map<string, number> {
+  const speciesCounts = new Map<string, number>();
+  const names = new Set([...checklist.speciesNames, ...labeledNames]);
+  for (const name of [...names].filter(isSpeciesName)) {
     for (const group of checklist.resolveLineage(name).slice(1)) {
-      if (seenGroups.has(group)) {
-        names.add(group);
-      }
-      seenGroups.add(group);
+      speciesCounts.set(group, (speciesCounts.get(group) ?? 0) + 1);
     }
   }
-  return names;
+  return speciesCounts;
 }
 
 export function buildTaxonomy(sources: TaxonomySources): Taxonomy {
   const { checklist, descriptions, networkClasses, photoLabels } = sources;
-  const informativeNames = listInformativeNames(sources);
-  const labelNames = new Map(
+  const labels = [...networkClasses.map(({ label }) => label), ...photoLabels];
+  const labeledNames = new Set(
+    labels.map(label => checklist.resolveLineage(label)[0]),
+  );
+  const speciesCounts = countSpeciesByGroup(checklist, labeledNames);
+  const networkCommonNames = new Map(
     networkClasses.map(({ label, commonName }) => [label, commonName]),
   );
   const rows = new Map<string, TaxonRow>();
 
   function addTaxon(lineage: string[], type: SpeciesType): TaxonRow {
     const [scientificName, ...groups] = lineage;
-    const parentIndex = groups.findIndex(name => informativeNames.has(name));
+    // A group with one species says no more than that species, so it is omitted unless it is a label.
+    const parentIndex = groups.findIndex(
+      name => labeledNames.has(name) || speciesCounts.get(name) !== 1,
+    );
     const parent =
       parentIndex < 0 ? null : addTaxon(groups.slice(parentIndex), type);
     const commonName =
       descriptions.commonNames.get(scientificName) ??
-      labelNames.get(scientificName);
+      networkCommonNames.get(scientificName);
     const row = rows.get(scientificName) ?? {
       scientificName,
       parentName: parent?.scientificName ?? '',
       name: commonName || (isSpeciesName(scientificName) ? scientificName : ''),
       type,
+      speciesCount: speciesCounts.get(scientificName) ?? 1,
       reason: descriptions.formatReason(lineage),
       imagenet: [],
       bird: [],

@@ -14,6 +14,7 @@ import {
 import type { TrainingSample } from './extractSamples';
 import { type CalibrationExample, fitCalibrator } from './fitCalibrator';
 import { applyTemperature, fitHead } from './fitHead';
+import { addLogOddsOffset, findLogOddsOffset } from './limitConfidence';
 
 const DEFAULT_STEP_COUNT = 1_500_000;
 /**
@@ -104,22 +105,32 @@ export async function fitAnimalModel(
       predictions.filter((_, index) => foldIndexes[index] !== foldIndex),
     ),
   );
-  const outcomes = predictions.map(
-    ({ sample, trainedNames, shortlist }, index) => ({
+  const predictOutcomes = (offset: number): AnimalOutcome[] =>
+    predictions.map(({ sample, trainedNames, shortlist }, index) => ({
       lineage: sample.lineage,
       candidates: convertEvidenceToCandidates(
-        foldCalibrators[foldIndexes[index]],
+        addLogOddsOffset(foldCalibrators[foldIndexes[index]], offset),
         shortlist,
       ),
       trainedNames,
       isFieldPhoto: sample.isSimulated,
-    }),
+    }));
+  const logOddsOffset = findLogOddsOffset(offset =>
+    predictOutcomes(offset).filter(outcome => !outcome.isFieldPhoto),
   );
 
-  options.reportProgress('Fitting the final head and calibrator');
+  options.reportProgress(
+    `Fitting the final model with a log-odds offset of ${logOddsOffset.toFixed(
+      1,
+    )}`,
+  );
   const head = applyTemperature(await fitHead(samples), temperature);
+  const calibrator = addLogOddsOffset(
+    calibratePredictions(predictions),
+    logOddsOffset,
+  );
   return {
-    model: { taxonomy, head, calibrator: calibratePredictions(predictions) },
-    outcomes,
+    model: { taxonomy, head, calibrator },
+    outcomes: predictOutcomes(logOddsOffset),
   };
 }
