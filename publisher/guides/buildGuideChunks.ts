@@ -1,4 +1,4 @@
-/** Builds the guide index, the search sentences, and one chunk for each text and figure. */
+/** Builds the guide index, the search sentences, and one chunk for each body and figure. */
 import {
   getGuideChunkName,
   GUIDE_INDEX_CHUNK_NAME,
@@ -16,11 +16,11 @@ import { resolveThumbnail } from './resolveThumbnail';
 const WORDS_PER_MINUTE = 200;
 const MINUTES_PER_FIGURE = 0.25;
 
-function listLinkedSpeciesIds({ linkTargets }: GuideFile): string[] {
-  const speciesIds = linkTargets
+function listSpeciesIds({ species, linkTargets }: GuideFile): string[] {
+  const linkedIds = linkTargets
     .map(parseLinkTarget)
     .flatMap(target => (target?.type === 'species' ? target.id : []));
-  return [...new Set(speciesIds)];
+  return [...new Set([...species, ...linkedIds])];
 }
 
 function calculateReadingMinutes({
@@ -43,10 +43,10 @@ function createGuideSummary(
     title,
     summary,
     thumbnail: resolveThumbnail(source, guide),
-    linkedSpeciesIds: listLinkedSpeciesIds(guide),
+    speciesIds: listSpeciesIds(guide),
   };
   switch (section) {
-    case 'pocket-guides':
+    case 'pocket':
       return {
         ...commonFields,
         section,
@@ -56,7 +56,7 @@ function createGuideSummary(
           letter: createPocketGuideAsset(source, guide, 'letter').key,
         },
       };
-    case 'tips':
+    case 'tip':
       return { ...commonFields, section, tipCount: guide.headingCount };
     default:
       return {
@@ -80,7 +80,7 @@ export function buildGuideChunks(source: ContentSource): ChunkMap {
     ),
   };
   for (const { id, markdown } of guides) {
-    chunks[getGuideChunkName('text', id)] = markdown;
+    chunks[getGuideChunkName('body', id)] = markdown;
   }
   for (const [id, figure] of source.loadOnce(loadFigures)) {
     chunks[getGuideChunkName('figure', id)] = figure;

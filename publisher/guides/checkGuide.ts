@@ -56,9 +56,9 @@ function checkGallerySpecies(
   { section, species }: GuideFile,
   knownIds: KnownIds,
 ): string[] {
-  if (section !== 'pocket-guides') {
+  if (section !== 'pocket') {
     return species.length > 0
-      ? [`species is only valid in pocket-guides, found it in ${section}`]
+      ? [`species is only valid in section "pocket", found it in "${section}"`]
       : [];
   }
   if (species.length === 0) {
@@ -72,7 +72,7 @@ function checkGallerySpecies(
 function checkWordCount({ section, wordCount }: GuideFile): string[] {
   const isInRange =
     wordCount >= MIN_ARTICLE_WORD_COUNT && wordCount <= MAX_ARTICLE_WORD_COUNT;
-  return section === 'articles' && !isInRange
+  return section === 'article' && !isInRange
     ? [
         `an article must have ${MIN_ARTICLE_WORD_COUNT} to ${MAX_ARTICLE_WORD_COUNT} words, found ${wordCount}`,
       ]

@@ -29,7 +29,7 @@ export function createPocketGuideAsset(
 export function listPocketGuideAssets(source: ContentSource): MediaAsset[] {
   return source
     .loadOnce(loadGuides)
-    .guides.filter(({ section }) => section === 'pocket-guides')
+    .guides.filter(({ section }) => section === 'pocket')
     .flatMap(guide =>
       PAPER_SIZES.map(paperSize =>
         createPocketGuideAsset(source, guide, paperSize),

@@ -11,7 +11,7 @@ import { checkLayer, loadFigures } from './loadFigures';
 import type { GuideFile } from './loadGuideFiles';
 
 const CANVAS_SIZE = { width: 100, height: 100 };
-/** Leaves room for the claws and dewclaws outside the measured length. */
+/** Leaves a margin for the claws and dewclaws outside the measured length. */
 const FOOTPRINT_LENGTH = 62;
 const SILHOUETTE_SIZE = 90;
 

@@ -15,7 +15,7 @@ const SECTION_OPTIONS = GUIDE_SECTIONS.map(value => ({
 }));
 
 export default function GuidesScreen(): ReactElement {
-  const [section, setSection] = useState<GuideSection>('articles');
+  const [section, setSection] = useState<GuideSection>('article');
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query.trim());
   return (

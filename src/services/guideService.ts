@@ -41,8 +41,8 @@ export async function loadGuideDocument(
   }
   return {
     guide,
-    markdown: await catalog.loadChunk(
-      getGuideChunkName('text', guideId),
+    body: await catalog.loadChunk(
+      getGuideChunkName('body', guideId),
       markdownSchema,
     ),
     beginnerStep: findBeginnerStep(index, guideId),

@@ -3,12 +3,7 @@ import { z } from 'zod';
 import { guideThumbnailSchema } from './guideFigure';
 import { mediaKeySchema } from './media';
 
-export const GUIDE_SECTIONS = [
-  'articles',
-  'pocket-guides',
-  'anatomy',
-  'tips',
-] as const;
+export const GUIDE_SECTIONS = ['article', 'pocket', 'anatomy', 'tip'] as const;
 export type GuideSection = (typeof GUIDE_SECTIONS)[number];
 
 export const PAPER_SIZES = ['a4', 'letter'] as const;
@@ -20,12 +15,12 @@ const baseSummarySchema = z.object({
   title: z.string(),
   summary: z.string(),
   thumbnail: guideThumbnailSchema,
-  /** The species that the text links to. */
-  linkedSpeciesIds: z.array(z.string()),
+  /** The species that the guide links to or draws. */
+  speciesIds: z.array(z.string()),
 });
 
 const pocketGuideSummarySchema = baseSummarySchema.extend({
-  section: z.literal('pocket-guides'),
+  section: z.literal('pocket'),
   gallerySpeciesIds: z.array(z.string()),
   pdfKeys: z.record(z.enum(PAPER_SIZES), mediaKeySchema),
 });
@@ -33,10 +28,10 @@ export type PocketGuideSummary = z.infer<typeof pocketGuideSummarySchema>;
 
 const guideSummarySchema = z.discriminatedUnion('section', [
   baseSummarySchema.extend({
-    section: z.literal(['articles', 'anatomy']),
+    section: z.literal(['article', 'anatomy']),
     readingMinutes: z.int().positive(),
   }),
-  baseSummarySchema.extend({ section: z.literal('tips'), tipCount: z.int() }),
+  baseSummarySchema.extend({ section: z.literal('tip'), tipCount: z.int() }),
   pocketGuideSummarySchema,
 ]);
 export type GuideSummary = z.infer<typeof guideSummarySchema>;
@@ -51,7 +46,8 @@ export type GuideIndex = z.infer<typeof guideIndexSchema>;
 
 export interface GuideDocument {
   guide: GuideSummary;
-  markdown: string;
+  /** Markdown. */
+  body: string;
   /** Null for a guide that is not one of the "Start here" steps. */
   beginnerStep: { stepNumber: number; stepCount: number } | null;
   nextGuide: GuideSummary | null;

@@ -7,12 +7,12 @@ export function createGuideSummary(
 ): GuideSummary {
   return {
     id,
-    section: 'articles',
+    section: 'article',
     topic: 'Topic',
     title: 'Title',
     summary: 'Summary.',
     thumbnail: { canvasSize: { width: 1, height: 1 }, layers: [] },
-    linkedSpeciesIds: [],
+    speciesIds: [],
     readingMinutes: 3,
     ...overrides,
   };

@@ -118,22 +118,22 @@ const INVALID_CASES: [
   ],
   [
     'an article of 399 words',
-    { section: 'articles', markdown: 'word '.repeat(399) },
+    { section: 'article', markdown: 'word '.repeat(399) },
     /400 to 900 words, found 399/,
   ],
   [
     'an article of 901 words',
-    { section: 'articles', markdown: 'word '.repeat(901) },
+    { section: 'article', markdown: 'word '.repeat(901) },
     /400 to 900 words, found 901/,
   ],
   [
     'a pocket guide without species',
-    { section: 'pocket-guides' },
+    { section: 'pocket' },
     /at least 1 species id/,
   ],
   [
     'a pocket guide species without a footprint record',
-    { section: 'pocket-guides', extraFrontMatter: 'species: [orcinus-orca]' },
+    { section: 'pocket', extraFrontMatter: 'species: [orcinus-orca]' },
     /"orcinus-orca" has no record in tracks.csv/,
   ],
   [
@@ -163,7 +163,7 @@ const INVALID_CASES: [
   ],
   [
     'a file that is not listed',
-    { extraFiles: { 'guides/tips/extra.md': '' } },
+    { extraFiles: { 'guides/tip/extra.md': '' } },
     /extra.md is not listed/,
   ],
   [
@@ -192,9 +192,15 @@ for (const [description, options, expectedMessage] of INVALID_CASES) {
 it('indexes each linked species once', () => {
   const markdown =
     '[fox](species:vulpes-vulpes) and [foxes](species:vulpes-vulpes)';
-  assert.deepEqual(buildSummary({ markdown }).linkedSpeciesIds, [
-    'vulpes-vulpes',
-  ]);
+  assert.deepEqual(buildSummary({ markdown }).speciesIds, ['vulpes-vulpes']);
+});
+
+it("indexes a pocket guide's gallery species", () => {
+  const summary = buildSummary({
+    section: 'pocket',
+    extraFrontMatter: 'species: [lutra-lutra]',
+  });
+  assert.deepEqual(summary.speciesIds, ['lutra-lutra']);
 });
 
 it('estimates 3 minutes for 600 words', () => {

@@ -23,7 +23,7 @@ function listGuides(section: GuideSection) {
 }
 
 it('has at least 20 articles', () => {
-  assert.ok(listGuides('articles').length >= 20);
+  assert.ok(listGuides('article').length >= 20);
 });
 
 it('has at least 8 anatomy pages with a diagram', () => {
@@ -34,7 +34,7 @@ it('has at least 8 anatomy pages with a diagram', () => {
 });
 
 it('has at least 40 tips', () => {
-  assert.ok(sum(listGuides('tips'), guide => guide.headingCount) >= 40);
+  assert.ok(sum(listGuides('tip'), guide => guide.headingCount) >= 40);
 });
 
 for (const continent of CONTINENTS.filter(name => name !== 'Antarctica')) {
@@ -46,7 +46,7 @@ for (const continent of CONTINENTS.filter(name => name !== 'Antarctica')) {
         .map(({ id }) => id),
     );
     assert.ok(
-      listGuides('pocket-guides').some(
+      listGuides('pocket').some(
         ({ species }) =>
           species.filter(id => localIds.has(id)).length >= 0.9 * species.length,
       ),

@@ -28,7 +28,7 @@ function drawPages(sizes: DrawingSize[]) {
   return pages;
 }
 
-function assertForAllSizes(
+function assertPackingProperty(
   isValid: (pages: Box[][], sizes: DrawingSize[]) => boolean,
 ) {
   fc.assert(
@@ -44,11 +44,11 @@ function isBefore(first: Box, second: Box) {
 }
 
 it('draws every block once', () => {
-  assertForAllSizes((pages, sizes) => pages.flat().length === sizes.length);
+  assertPackingProperty((pages, sizes) => pages.flat().length === sizes.length);
 });
 
 it('keeps every block inside the content area', () => {
-  assertForAllSizes(pages =>
+  assertPackingProperty(pages =>
     pages
       .flat()
       .every(
@@ -60,7 +60,7 @@ it('keeps every block inside the content area', () => {
 });
 
 it('never overlaps two blocks', () => {
-  assertForAllSizes(pages =>
+  assertPackingProperty(pages =>
     pages.every(boxes =>
       boxes.every(first =>
         boxes.every(

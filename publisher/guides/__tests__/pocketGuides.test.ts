@@ -12,7 +12,7 @@ import { readPdf } from '../../media/__tests__/readPdf';
 import { loadFootprintRecords } from '../../tracks/loadFootprintRecords';
 import { loadGuides } from '../loadGuides';
 import { FOOTPRINT_COLOR } from '../pocketGuide/createFeetBlock';
-import { CHECK_BAR_COLORS } from '../pocketGuide/createFooterBlock';
+import { SCALE_BAR_COLORS } from '../pocketGuide/createFooterBlock';
 import {
   createPocketGuideAsset,
   listPocketGuideAssets,
@@ -28,7 +28,7 @@ const EXPECTED_PAGE_SIZES_MM = { a4: [210, 297], letter: [216, 279] };
 const source = createContentSource(CONTENT_DIRECTORY);
 const guide = source
   .loadOnce(loadGuides)
-  .guides.find(({ section }) => section === 'pocket-guides')!;
+  .guides.find(({ section }) => section === 'pocket')!;
 
 function createAsset(species: string[], paperSize: PaperSize = 'a4') {
   return createPocketGuideAsset(source, { ...guide, species }, paperSize);
@@ -38,7 +38,7 @@ async function readFirstPageText(species: string[]) {
   return (await readPdf(await createAsset(species).render())).text;
 }
 
-function assertWithinOneMm(actualMm: number, expectedMm: number) {
+function assertLengthWithinOneMm(actualMm: number, expectedMm: number) {
   assert.ok(
     Math.abs(actualMm - expectedMm) <= 1,
     `expected ${expectedMm} mm ± 1, measured ${actualMm} mm`,
@@ -63,29 +63,29 @@ for (const paperSize of PAPER_SIZES) {
       assert.deepEqual(page.sizeMm, EXPECTED_PAGE_SIZES_MM[paperSize]);
     });
 
-    it('has a check bar within 1 mm of 100 mm', () => {
-      assertWithinOneMm(
-        measureColor(page, CHECK_BAR_COLORS.metric).widthMm,
+    it('has a scale bar within 1 mm of 100 mm', () => {
+      assertLengthWithinOneMm(
+        measureColor(page, SCALE_BAR_COLORS.metric).widthMm,
         100,
       );
     });
 
-    it('has a check bar within 1 mm of 4 inches', () => {
-      assertWithinOneMm(
-        measureColor(page, CHECK_BAR_COLORS.imperial).widthMm,
+    it('has a scale bar within 1 mm of 4 inches', () => {
+      assertLengthWithinOneMm(
+        measureColor(page, SCALE_BAR_COLORS.imperial).widthMm,
         101.6,
       );
     });
 
     it('has the footprint within 1 mm of its recorded length', () => {
-      assertWithinOneMm(
+      assertLengthWithinOneMm(
         measureColor(page, FOOTPRINT_COLOR).heightMm,
         expectedSize.lengthMm,
       );
     });
 
     it('has the footprint within 1 mm of its recorded width', () => {
-      assertWithinOneMm(
+      assertLengthWithinOneMm(
         measureColor(page, FOOTPRINT_COLOR).widthMm,
         expectedSize.widthMm,
       );
@@ -105,7 +105,7 @@ describe('a footprint that is larger than the page', () => {
     const page = await rasterizeFirstPage(
       await createAsset([speciesId]).render(),
     );
-    assertWithinOneMm(
+    assertLengthWithinOneMm(
       measureColor(page, FOOTPRINT_COLOR).widthMm,
       calculateTypicalDimensions(findLargerFoot(record)).widthMm / 2,
     );

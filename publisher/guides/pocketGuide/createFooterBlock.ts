@@ -1,5 +1,5 @@
-/** The footer of every pocket guide page: the check bars, the printing instruction and the page number. */
-import { CHECK_BARS } from '../../../src/domain/guides/checkBars';
+/** The footer of every pocket guide page: the scale bars, the printing instruction and the page number. */
+import { SCALE_BARS } from '../../../src/domain/guides/scaleBars';
 import { DAYLIGHT_COLORS } from '../../../src/theme/colors';
 import type { UnitSystem } from '../../../src/types/settings';
 import { PDF_POINTS_PER_MM } from '../../drawings/drawFootprintOnPdf';
@@ -12,7 +12,7 @@ import {
 import type { PdfDocument } from '../../media/renderPdf';
 import { GUIDE_TEXT_STYLES } from './pageLayout';
 
-export const CHECK_BAR_COLORS: Record<UnitSystem, string> = {
+export const SCALE_BAR_COLORS: Record<UnitSystem, string> = {
   metric: DAYLIGHT_COLORS.primary,
   imperial: DAYLIGHT_COLORS.warningText,
 };
@@ -22,11 +22,11 @@ const BASE_HEIGHT = 3;
 const TICK_WIDTH = 0.7;
 const LABEL_WIDTH = 34;
 
-function createCheckBarBlock(
+function createScaleBarBlock(
   document: PdfDocument,
   unitSystem: UnitSystem,
 ): PdfBlock {
-  const { label, lengthMm, divisionCount } = CHECK_BARS[unitSystem];
+  const { label, lengthMm, divisionCount } = SCALE_BARS[unitSystem];
   const width = lengthMm * PDF_POINTS_PER_MM;
   const tickSpacing = (width - TICK_WIDTH) / divisionCount;
   const barBlock: PdfBlock = {
@@ -37,7 +37,7 @@ function createCheckBarBlock(
       for (let tickIndex = 0; tickIndex <= divisionCount; tickIndex += 1) {
         document.rect(x + tickIndex * tickSpacing, y, TICK_WIDTH, BAR_HEIGHT);
       }
-      document.fill(CHECK_BAR_COLORS[unitSystem]);
+      document.fill(SCALE_BAR_COLORS[unitSystem]);
     },
   };
   return createRowBlock(
@@ -61,8 +61,8 @@ export function createFooterBlock(
 ): PdfBlock {
   const barsBlock = createColumnBlock(
     [
-      createCheckBarBlock(document, 'metric'),
-      createCheckBarBlock(document, 'imperial'),
+      createScaleBarBlock(document, 'metric'),
+      createScaleBarBlock(document, 'imperial'),
     ],
     3,
   );

@@ -68,7 +68,7 @@ function arrangeSpeciesBlock(
   feetBlock: PdfBlock,
   { content, columnWidth }: PageLayout,
 ): PdfBlock {
-  function stackUnderRule(width: number, blocks: PdfBlock[]): PdfBlock {
+  function createRuledColumn(width: number, blocks: PdfBlock[]): PdfBlock {
     return createColumnBlock(
       [
         createRuleBlock(document, width, DAYLIGHT_COLORS.secondaryText),
@@ -83,7 +83,10 @@ function arrangeSpeciesBlock(
     createNamesBlock(document, species, columnWidth),
     createRowBlock(sizeBlocks, TEXT_GAP),
   ];
-  const columnBlock = stackUnderRule(columnWidth, [...textBlocks, feetBlock]);
+  const columnBlock = createRuledColumn(columnWidth, [
+    ...textBlocks,
+    feetBlock,
+  ]);
   if (
     columnBlock.width <= columnWidth &&
     columnBlock.height <= content.height
@@ -95,7 +98,7 @@ function arrangeSpeciesBlock(
     Math.min(columnWidth, content.width - BLOCK_GAP - feetBlock.width),
   );
   if (sideWidth < FOOT_SIZE_WIDTH) {
-    return stackUnderRule(content.width, [
+    return createRuledColumn(content.width, [
       createRowBlock(textBlocks, BLOCK_GAP),
       feetBlock,
     ]);
@@ -105,7 +108,7 @@ function arrangeSpeciesBlock(
     [createNamesBlock(document, species, sideWidth), ...sizeBlocks],
     TEXT_GAP,
   );
-  return stackUnderRule(content.width, [
+  return createRuledColumn(content.width, [
     createRowBlock([sideBlock, feetBlock], BLOCK_GAP),
   ]);
 }

@@ -34,7 +34,7 @@ function arrangePage(blocks: PdfBlock[], columnWidth: number): PackedPage {
   return { ...stackBlocks(rows), blocks };
 }
 
-/** Adds each block, in order, to the first page that has room for it. */
+/** Adds each block, in order, to the first page on which it fits. */
 export function packPages(
   blocks: readonly PdfBlock[],
   { content, columnWidth }: PackingLayout,
@@ -46,13 +46,13 @@ export function packPages(
         `block.height must be at most ${content.height}, received ${block.height}`,
       );
     }
-    const pageWithRoom = pages.find(
+    const firstFittingPage = pages.find(
       pageBlocks =>
         arrangePage([...pageBlocks, block], columnWidth).height <=
         content.height,
     );
-    if (pageWithRoom) {
-      pageWithRoom.push(block);
+    if (firstFittingPage) {
+      firstFittingPage.push(block);
     } else {
       pages.push([block]);
     }

@@ -36,7 +36,7 @@ function createFootprintPages(
     block => -block.height,
   );
 
-  function packWithContents(numberedPages: PackedPage[]): PackedPage[] {
+  function packPagesWithContents(numberedPages: PackedPage[]): PackedPage[] {
     const contents = speciesEntries.map(({ label, blocks }) => ({
       label,
       pageNumbers: numberedPages.flatMap((page, pageIndex) =>
@@ -53,8 +53,8 @@ function createFootprintPages(
   }
 
   // The first pass yields the page numbers that the second pass prints.
-  const firstPassPages = packWithContents([]);
-  return packWithContents(firstPassPages);
+  const firstPassPages = packPagesWithContents([]);
+  return packPagesWithContents(firstPassPages);
 }
 
 function createSimilarPairPages(

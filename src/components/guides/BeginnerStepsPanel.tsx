@@ -7,7 +7,7 @@ import { createThemedStyles } from '../../theme/useTheme';
 import type { GuideSummary } from '../../types/guide';
 import ActionRow from '../common/ActionRow';
 import AppText from '../common/AppText';
-import NumberDisc from './NumberDisc';
+import NumberBadge from './NumberBadge';
 
 interface BeginnerStepsPanelProps {
   guides: readonly GuideSummary[];
@@ -30,7 +30,7 @@ export default function BeginnerStepsPanel({
         <ActionRow
           key={id}
           title={title}
-          picture={<NumberDisc value={stepIndex + 1} />}
+          picture={<NumberBadge value={stepIndex + 1} />}
           onPress={() => navigation.push('GuideDetail', { guideId: id })}
         />
       ))}

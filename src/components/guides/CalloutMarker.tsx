@@ -1,4 +1,4 @@
-/** The numbered disc of a callout and its leader line, as SVG. */
+/** The numbered marker of a callout and its leader line, as SVG. */
 import type { ReactElement } from 'react';
 import { Circle, G, Path, Text } from 'react-native-svg';
 import { FONTS } from '../../theme/typography';
@@ -12,7 +12,7 @@ interface CalloutMarkerProps {
   pointsPerUnit: number;
 }
 
-const DISC_RADIUS = 10;
+const MARKER_RADIUS = 10;
 const FONT_SIZE = 13;
 const BASELINE_OFFSET = 4.5;
 
@@ -39,7 +39,12 @@ export default function CalloutMarker({
         stroke={colors.card}
         strokeWidth={1.25}
       />
-      <Circle cx={markerX} cy={markerY} r={DISC_RADIUS} fill={colors.primary} />
+      <Circle
+        cx={markerX}
+        cy={markerY}
+        r={MARKER_RADIUS}
+        fill={colors.primary}
+      />
       <Text
         x={markerX}
         y={markerY + BASELINE_OFFSET}

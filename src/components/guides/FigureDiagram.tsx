@@ -11,7 +11,7 @@ import type { GuideFigure } from '../../types/guideFigure';
 import AppText from '../common/AppText';
 import CalloutMarker from './CalloutMarker';
 import FigureCanvas from './FigureCanvas';
-import NumberDisc from './NumberDisc';
+import NumberBadge from './NumberBadge';
 
 interface FigureDiagramProps {
   figure: GuideFigure;
@@ -79,7 +79,7 @@ export default function FigureDiagram({
       </View>
       {callouts.map(({ text }, calloutIndex) => (
         <View key={calloutIndex} accessible style={styles.legendRow}>
-          <NumberDisc value={calloutIndex + 1} />
+          <NumberBadge value={calloutIndex + 1} />
           <AppText style={styles.legendText}>
             {formatMeasurementTokens(text, unitSystem)}
           </AppText>

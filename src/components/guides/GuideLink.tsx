@@ -17,7 +17,7 @@ interface GuideLinkProps {
 }
 
 const TOOL_ACTIONS: Record<ToolName, (navigation: AppNavigation) => void> = {
-  'print-key': navigation => navigation.push('FootprintKey', {}),
+  'footprint-key': navigation => navigation.push('FootprintKey', {}),
   ruler: navigation => navigation.push('Ruler', {}),
   'quick-identify': navigation => navigation.push('QuickIdentify'),
   gallery: navigation => navigation.push('FootprintGallery', {}),

@@ -16,8 +16,8 @@ interface GuidePageProps {
 export default function GuidePage({
   guideDocument,
 }: GuidePageProps): ReactElement {
-  const { guide, markdown, beginnerStep, nextGuide } = guideDocument;
-  const isPocketGuide = guide.section === 'pocket-guides';
+  const { guide, body, beginnerStep, nextGuide } = guideDocument;
+  const isPocketGuide = guide.section === 'pocket';
   return (
     <ScrollScreen>
       <GuideHeading guide={guide} beginnerStep={beginnerStep} />
@@ -27,7 +27,7 @@ export default function GuidePage({
           <PocketGuideGallery speciesIds={guide.gallerySpeciesIds} />
         </>
       )}
-      <GuideMarkdown markdown={markdown} />
+      <GuideMarkdown markdown={body} />
       {nextGuide && !isPocketGuide && (
         <Section title="Read next">
           <GuideCard guide={nextGuide} />

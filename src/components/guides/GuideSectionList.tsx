@@ -17,7 +17,7 @@ interface GuideSectionListProps {
 }
 
 function renderCard(guide: GuideSummary): ReactElement {
-  return guide.section === 'pocket-guides' ? (
+  return guide.section === 'pocket' ? (
     <PocketGuideCard key={guide.id} guide={guide} />
   ) : (
     <GuideCard key={guide.id} guide={guide} />
@@ -30,7 +30,7 @@ function GuideSectionList({ section }: GuideSectionListProps): ReactElement {
     <QueryBoundary query={indexQuery}>
       {index => (
         <>
-          {section === 'articles' && (
+          {section === 'article' && (
             <BeginnerStepsPanel guides={listBeginnerGuides(index)} />
           )}
           {groupGuidesByTopic(index, section).map(([topic, guides]) => (

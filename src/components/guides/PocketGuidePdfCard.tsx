@@ -1,6 +1,6 @@
 /** Chooses a pocket guide's paper size, shows whether that PDF is saved, and opens it. */
 import { useState, type ReactElement } from 'react';
-import { CHECK_BARS } from '../../domain/guides/checkBars';
+import { SCALE_BARS } from '../../domain/guides/scaleBars';
 import { PAPER_SIZE_LABELS } from '../../domain/guides/guideLabels';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSavedPaperSizes } from '../../hooks/useSavedPaperSizes';
@@ -58,7 +58,7 @@ export default function PocketGuidePdfCard({
         tone={isSaved ? 'positive' : 'neutral'}
       />
       <AppText variant="detail" color="secondaryText">
-        {`Tap Share in the PDF to print it. Choose 100% or “Actual size”, then check that the bar measures ${CHECK_BARS[unitSystem].label}.`}
+        {`Tap Share in the PDF to print it. Choose 100% or “Actual size”, then check that the bar measures ${SCALE_BARS[unitSystem].label}.`}
       </AppText>
       <SegmentedControl
         label="Paper size"

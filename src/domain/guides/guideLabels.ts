@@ -3,10 +3,10 @@ import type { GuideSection, GuideSummary, PaperSize } from '../../types/guide';
 import { formatCount } from '../units/formatNumber';
 
 export const GUIDE_SECTION_LABELS: Record<GuideSection, string> = {
-  articles: 'Articles',
-  'pocket-guides': 'Pocket guides',
+  article: 'Articles',
+  pocket: 'Pocket guides',
   anatomy: 'Tracking anatomy',
-  tips: 'Tips',
+  tip: 'Tips',
 };
 
 export const PAPER_SIZE_LABELS: Record<PaperSize, string> = {
@@ -16,9 +16,9 @@ export const PAPER_SIZE_LABELS: Record<PaperSize, string> = {
 
 export function formatGuideLength(guide: GuideSummary): string {
   switch (guide.section) {
-    case 'pocket-guides':
+    case 'pocket':
       return formatCount(guide.gallerySpeciesIds.length, 'animal');
-    case 'tips':
+    case 'tip':
       return formatCount(guide.tipCount, 'tip');
     default:
       return `${guide.readingMinutes} min read`;

@@ -1,5 +1,5 @@
 /** Selects and orders guides from the index: by topic, by species and in reading order. */
-import { groups } from 'd3-array';
+import { groups, sort } from 'd3-array';
 import type {
   GuideDocument,
   GuideIndex,
@@ -59,22 +59,13 @@ export function findNextGuide(
   );
 }
 
-function listMentionedSpeciesIds(guide: GuideSummary): string[] {
-  return guide.section === 'pocket-guides'
-    ? [...guide.gallerySpeciesIds, ...guide.linkedSpeciesIds]
-    : guide.linkedSpeciesIds;
-}
-
-/** A guide that mentions fewer species says more about each, so it comes first. */
+/** A guide with fewer species is more specific, so it comes first. */
 export function listGuidesForSpecies(
   { guides }: GuideIndex,
   speciesId: string,
 ): GuideSummary[] {
-  return guides
-    .filter(guide => listMentionedSpeciesIds(guide).includes(speciesId))
-    .sort(
-      (first, second) =>
-        listMentionedSpeciesIds(first).length -
-        listMentionedSpeciesIds(second).length,
-    );
+  return sort(
+    guides.filter(guide => guide.speciesIds.includes(speciesId)),
+    guide => guide.speciesIds.length,
+  );
 }

@@ -2,7 +2,7 @@
 import { GAITS, type Gait } from '../../types/observation';
 
 export const TOOL_NAMES = [
-  'print-key',
+  'footprint-key',
   'ruler',
   'quick-identify',
   'gallery',

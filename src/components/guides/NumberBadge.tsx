@@ -1,4 +1,4 @@
-/** A number on a green disc that grows with the text size. */
+/** A number in a green circle that grows with the text size. */
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADII } from '../../theme/metrics';
@@ -6,17 +6,17 @@ import { FONTS } from '../../theme/typography';
 import { createThemedStyles } from '../../theme/useTheme';
 import AppText from '../common/AppText';
 
-interface NumberDiscProps {
+interface NumberBadgeProps {
   value: number;
 }
 
 const DIAMETER = 22;
 
-export default function NumberDisc({ value }: NumberDiscProps): ReactElement {
+export default function NumberBadge({ value }: NumberBadgeProps): ReactElement {
   const styles = useStyles();
   const size = DIAMETER * useWindowDimensions().fontScale;
   return (
-    <View style={[styles.disc, { minWidth: size, minHeight: size }]}>
+    <View style={[styles.badge, { minWidth: size, minHeight: size }]}>
       <AppText variant="detail" color="onPrimary" style={styles.value}>
         {value}
       </AppText>
@@ -26,7 +26,7 @@ export default function NumberDisc({ value }: NumberDiscProps): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) =>
   StyleSheet.create({
-    disc: {
+    badge: {
       alignItems: 'center',
       justifyContent: 'center',
       borderRadius: RADII.pill,
