@@ -1,12 +1,13 @@
 /** Injects the browser adapters and the preview's service URLs into App. */
 import type { ReactElement } from 'react';
-import { Dimensions } from 'react-native';
 import { version } from '../../app.json';
 import App from '../../src/App';
 import { OPEN_METEO_URL, XENO_CANTO_URL } from '../../src/config/serviceUrls';
 import type { AppConfig } from '../../src/types/config';
 import { createBrowserAdapters } from './adapters/createBrowserAdapters';
+import { polyfillTextInputState } from './polyfillTextInputState';
 import { readPreviewSettings } from './previewSettings';
+import { simulateLargeText } from './simulateLargeText';
 
 function createPreviewConfig(usesLiveServices: boolean): AppConfig {
   const { origin } = window.location;
@@ -27,15 +28,9 @@ function createPreviewConfig(usesLiveServices: boolean): AppConfig {
   };
 }
 
-/** A browser has no system text size, so CSS scales the text and Dimensions reports the scale. */
-function simulateLargeText(): void {
-  document.body.classList.add('large-text');
-  const getDimensions = Dimensions.get;
-  Dimensions.get = name => ({ ...getDimensions(name), fontScale: 2 });
-}
-
 export async function createPreviewApp(): Promise<ReactElement> {
   const settings = readPreviewSettings();
+  polyfillTextInputState();
   if (settings.isLargeText) {
     simulateLargeText();
   }

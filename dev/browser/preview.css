@@ -49,11 +49,6 @@ body {
   scrollbar-width: none;
 }
 
-.large-text
-  :is([dir='auto'], input, textarea):not([aria-hidden], [role='tablist'] *) {
-  zoom: 2;
-}
-
 .fill {
   position: absolute;
   inset: 0;
