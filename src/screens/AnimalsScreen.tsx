@@ -8,7 +8,7 @@ import {
 import { StyleSheet } from 'react-native';
 import AppText from '../components/common/AppText';
 import Chip from '../components/common/Chip';
-import ChipGroup from '../components/common/ChipGroup';
+import ChipRow from '../components/common/ChipRow';
 import ListToolbar from '../components/common/ListToolbar';
 import LoadingIndicator from '../components/common/LoadingIndicator';
 import LocationBar from '../components/common/LocationBar';
@@ -59,7 +59,7 @@ export default function AnimalsScreen({
           value={query}
           onChangeText={setQuery}
         />
-        <ChipGroup>
+        <ChipRow>
           <Chip
             role="button"
             icon="tune-variant"
@@ -82,7 +82,7 @@ export default function AnimalsScreen({
               {formatCount(list.matchCount, 'animal')}
             </AppText>
           )}
-        </ChipGroup>
+        </ChipRow>
         {isNearbyOnly && <LocationBar />}
       </ListToolbar>
       {list ? (

@@ -3,7 +3,7 @@ import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import AppText from '../components/common/AppText';
 import Button from '../components/common/Button';
-import ChipGroup from '../components/common/ChipGroup';
+import ChipRow from '../components/common/ChipRow';
 import EmptyState from '../components/common/EmptyState';
 import ListToolbar from '../components/common/ListToolbar';
 import SearchBox from '../components/common/SearchBox';
@@ -78,7 +78,7 @@ export default function JournalScreen({
             value={query}
             onChangeText={setQuery}
           />
-          <ChipGroup>
+          <ChipRow>
             <EntrySpeciesFilter
               entries={entries}
               speciesId={speciesId}
@@ -91,7 +91,7 @@ export default function JournalScreen({
             >
               {formatEntryTotals(visibleEntries)}
             </AppText>
-          </ChipGroup>
+          </ChipRow>
         </ListToolbar>
       )}
       <EntryList

@@ -8,7 +8,7 @@ import {
 import { StyleSheet } from 'react-native';
 import AppText from '../components/common/AppText';
 import Chip from '../components/common/Chip';
-import ChipGroup from '../components/common/ChipGroup';
+import ChipRow from '../components/common/ChipRow';
 import ListToolbar from '../components/common/ListToolbar';
 import QueryBoundary from '../components/common/QueryBoundary';
 import SearchBox from '../components/common/SearchBox';
@@ -46,7 +46,7 @@ export default function ParksScreen({
           selectedOption={filters.continent}
           onSelect={continent => setFilters({ ...filters, continent })}
         />
-        <ChipGroup>
+        <ChipRow>
           <Chip
             icon="heart-outline"
             label="Favorites"
@@ -73,7 +73,7 @@ export default function ParksScreen({
               {formatCount(parks.length, 'park')}
             </AppText>
           )}
-        </ChipGroup>
+        </ChipRow>
       </ListToolbar>
       <QueryBoundary query={catalogQuery}>
         {() =>

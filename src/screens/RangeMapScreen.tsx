@@ -1,6 +1,6 @@
 /** A species' range on a full-screen map that pans and zooms. */
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import QueryBoundary from '../components/common/QueryBoundary';
 import MapPanel from '../components/map/MapPanel';
 import RangeLegend from '../components/map/RangeLegend';
@@ -25,9 +25,13 @@ export default function RangeMapScreen({
               isInteractive
               isFullScreen
             />
-            <View style={styles.legend}>
+            <ScrollView
+              alwaysBounceVertical={false}
+              style={styles.legendPanel}
+              contentContainerStyle={styles.legend}
+            >
               <RangeLegend range={range} />
-            </View>
+            </ScrollView>
           </>
         )
       }
@@ -36,5 +40,6 @@ export default function RangeMapScreen({
 }
 
 const styles = StyleSheet.create({
+  legendPanel: { flexGrow: 0, maxHeight: '25%' },
   legend: { paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.card },
 });

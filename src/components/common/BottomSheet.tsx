@@ -1,17 +1,18 @@
-/** A modal sheet with a title, scrolling content and an optional fixed footer. */
+/** A modal sheet with a title, scrolling content and an optional footer. */
 import type { ReactElement, ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
   Pressable,
-  ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { CONTENT_COLUMN, RADII, SPACING } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/useTheme';
+import KeyboardAwareScrollView from './KeyboardAwareScrollView';
 import ModalHeader from './ModalHeader';
 
 interface BottomSheetProps {
@@ -19,6 +20,7 @@ interface BottomSheetProps {
   isVisible: boolean;
   onClose: () => void;
   children: ReactNode;
+  /** Fixed, except at large text sizes, where it would cover most of the sheet. */
   footer?: ReactNode;
 }
 
@@ -32,6 +34,10 @@ export default function BottomSheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const isLargeText = useIsLargeText();
+  const footerView = footer ? (
+    <View style={styles.footer}>{footer}</View>
+  ) : null;
   return (
     <Modal
       aria-label={title}
@@ -51,13 +57,11 @@ export default function BottomSheet({
         />
         <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
           <ModalHeader title={title} onClose={onClose} />
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          <KeyboardAwareScrollView>
+            <View style={styles.content}>{children}</View>
+            {isLargeText && footerView}
+          </KeyboardAwareScrollView>
+          {!isLargeText && footerView}
         </View>
       </KeyboardAvoidingView>
     </Modal>

@@ -19,5 +19,5 @@ export default function ButtonRow({ children }: ButtonRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.cardGap },
-  cell: { flexGrow: 1, maxWidth: '100%' },
+  cell: { flexGrow: 1, justifyContent: 'center', maxWidth: '100%' },
 });

@@ -1,6 +1,6 @@
 /** A picture, a title, a hint and the next actions, for a screen with nothing to list. */
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/useTheme';
 import AppText from './AppText';
@@ -13,6 +13,7 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
+/** It scrolls, so that its actions stay reachable at large text sizes. */
 export default function EmptyState({
   icon,
   title,
@@ -21,7 +22,12 @@ export default function EmptyState({
 }: EmptyStateProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.container}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      scrollsToTop={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.container}
+    >
       <View style={styles.iconDisc}>
         <Icon name={icon} size={44} color="artwork" />
       </View>
@@ -34,7 +40,7 @@ export default function EmptyState({
         </AppText>
       ) : null}
       <View style={styles.actions}>{children}</View>
-    </View>
+    </ScrollView>
   );
 }
 

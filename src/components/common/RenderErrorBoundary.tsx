@@ -1,5 +1,6 @@
 /** Replaces a subtree that threw during rendering with a message and Retry. */
 import { Component, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import Button from './Button';
 import EmptyState from './EmptyState';
@@ -27,7 +28,7 @@ export default class RenderErrorBoundary extends Component<
       return this.props.children;
     }
     return (
-      <SafeAreaView>
+      <SafeAreaView style={styles.fill}>
         <EmptyState
           icon="paw-off"
           title="Something went wrong"
@@ -42,3 +43,7 @@ export default class RenderErrorBoundary extends Component<
     );
   }
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

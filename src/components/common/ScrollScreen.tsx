@@ -1,9 +1,10 @@
 /** A scrolling page with gutters, keyboard avoidance and an optional fixed footer. */
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { CONTENT_COLUMN, SPACING } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/useTheme';
 import KeyboardAvoidingContainer from './KeyboardAvoidingContainer';
+import KeyboardAwareScrollView from './KeyboardAwareScrollView';
 
 interface ScrollScreenProps {
   children: ReactNode;
@@ -22,14 +23,10 @@ export default function ScrollScreen({
   const styles = useStyles();
   return (
     <KeyboardAvoidingContainer>
-      <ScrollView
-        ref={scrollRef}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={CONTENT_COLUMN}
-      >
+      <KeyboardAwareScrollView ref={scrollRef} contentStyle={CONTENT_COLUMN}>
         {hero}
         <View style={styles.content}>{children}</View>
-      </ScrollView>
+      </KeyboardAwareScrollView>
       {footer ? (
         <View style={styles.footer}>
           <View style={styles.footerContent}>{footer}</View>

@@ -1,8 +1,7 @@
 /** A horizontally scrolling row of chips that selects one option, or all. */
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { SPACING } from '../../theme/metrics';
 import Chip from '../common/Chip';
+import ChipRow from '../common/ChipRow';
 
 interface FilterChipRowProps<Option extends string> {
   label: string;
@@ -21,15 +20,7 @@ export default function FilterChipRow<Option extends string>({
   onSelect,
 }: FilterChipRowProps<Option>): ReactElement {
   return (
-    <ScrollView
-      role="radiogroup"
-      aria-label={label}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.row}
-      contentContainerStyle={styles.content}
-    >
+    <ChipRow role="radiogroup" aria-label={label}>
       <Chip
         role="radio"
         label="All"
@@ -45,11 +36,6 @@ export default function FilterChipRow<Option extends string>({
           onPress={() => onSelect(option)}
         />
       ))}
-    </ScrollView>
+    </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexGrow: 0, marginHorizontal: -SPACING.gutter },
-  content: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter },
-});

@@ -6,6 +6,7 @@ import { SPACING } from '../../theme/metrics';
 import type { SpeciesSummary } from '../../types/species';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
+import IconButton from '../common/IconButton';
 import Touchable from '../common/Touchable';
 
 interface ComparisonBarProps {
@@ -24,12 +25,12 @@ export default function ComparisonBar({
   const isLargeText = useIsLargeText();
   const names = species.map(({ commonName }) => commonName).join(', ');
   return (
-    <View style={!isLargeText && styles.row}>
+    <View style={styles.row}>
       <Touchable
         role="button"
         aria-label={`${title}: ${names}. Show matches`}
         onPress={onShowMatches}
-        style={!isLargeText && styles.summary}
+        style={styles.summary}
       >
         <AppText variant="label" color="heading">
           {title}
@@ -38,7 +39,15 @@ export default function ComparisonBar({
           {names}
         </AppText>
       </Touchable>
-      <Button label="Compare" onPress={onCompare} />
+      {isLargeText ? (
+        <IconButton
+          icon="compare-horizontal"
+          label="Compare"
+          onPress={onCompare}
+        />
+      ) : (
+        <Button label="Compare" onPress={onCompare} />
+      )}
     </View>
   );
 }
