@@ -1,6 +1,7 @@
 /** The footprint key: optional image questions above a live ranking. */
 import { useRef, type ReactElement } from 'react';
 import { View, type ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import Button from '../components/common/Button';
 import LocationBar from '../components/common/LocationBar';
 import QueryBoundary from '../components/common/QueryBoundary';
@@ -40,6 +41,7 @@ export default function FootprintKeyScreen({
     location?.name,
   );
   const isLocationStep = stepIndex === steps.length - 1;
+  const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
   const matchesOffsetRef = useRef(0);
 
@@ -48,7 +50,10 @@ export default function FootprintKeyScreen({
       title={selectedIds.length > 0 ? 'To compare' : 'Best so far'}
       species={comparedSpecies}
       onShowMatches={() =>
-        scrollRef.current?.scrollTo({ y: matchesOffsetRef.current })
+        scrollRef.current?.scrollTo({
+          y: matchesOffsetRef.current,
+          animated: !isMotionReduced,
+        })
       }
       onCompare={() =>
         navigation.navigate('Compare', {

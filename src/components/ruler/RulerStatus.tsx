@@ -46,7 +46,7 @@ export default function RulerStatus({
     fontScale * (BASE_HEIGHT + (hasTiltWarning ? TILT_WARNING_HEIGHT : 0));
 
   useEffect(() => {
-    scrollRef.current?.scrollTo({ y: 0 });
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
     scrollRef.current?.flashScrollIndicators();
   }, [marks.length, reference, measurement.errorCode]);
 

@@ -1,6 +1,8 @@
 /** A scrolling row with one chip per step, which shows its answer and opens it. */
 import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { SPACING } from '../../theme/metrics';
 import Chip from '../common/Chip';
 
@@ -18,16 +20,18 @@ export default function StepChips({
   stepIndex,
   onStepChange,
 }: StepChipsProps): ReactElement {
+  const isMotionReduced = useReducedMotion();
+  const precedingChipCount = useIsLargeText() ? 0 : PRECEDING_CHIP_COUNT;
   const scrollRef = useRef<ScrollView>(null);
   const chipWidthsRef = useRef<number[]>([]);
 
   useEffect(() => {
-    const hiddenCount = Math.max(0, stepIndex - PRECEDING_CHIP_COUNT);
+    const hiddenCount = Math.max(0, stepIndex - precedingChipCount);
     const offset = chipWidthsRef.current
       .slice(0, hiddenCount)
       .reduce((sum, width) => sum + width + SPACING.sm, 0);
-    scrollRef.current?.scrollTo({ x: offset });
-  }, [stepIndex]);
+    scrollRef.current?.scrollTo({ x: offset, animated: !isMotionReduced });
+  }, [isMotionReduced, precedingChipCount, stepIndex]);
 
   return (
     <ScrollView
