@@ -9,6 +9,7 @@ import {
 } from '../domain/tracks/sizeInputs';
 import type { FootprintQuery } from '../types/footprint';
 import type { Observation } from '../types/observation';
+import type { UnitSystem } from '../types/settings';
 import { useSetting } from './useSettings';
 import { useStepAnswers, type StepAnswers } from './useStepAnswers';
 
@@ -27,26 +28,46 @@ export interface FootprintKey
 }
 
 const STEP_COUNT = 7;
+const SIZE_STEP_INDEX = 3;
+const EMPTY_OBSERVATION: Observation = { source: 'manual' };
+
+function createSizeInputs(
+  observation: Observation,
+  unitSystem: UnitSystem,
+): SizeInputs {
+  return {
+    length: createSizeInput(observation.printLengthMm, unitSystem),
+    width: createSizeInput(observation.printWidthMm, unitSystem),
+  };
+}
 
 export function useFootprintKey(
-  initialObservation: Observation = { source: 'manual' },
+  observation: Observation = EMPTY_OBSERVATION,
 ): FootprintKey {
   const unitSystem = useSetting('unitSystem');
   const { answers, stepIndex, setStepIndex, setAnswer } =
-    useStepAnswers<FootprintQuery>(STEP_COUNT, {
-      uncertaintyMm: initialObservation.printUncertaintyMm,
-      gait: initialObservation.gait,
-      substrate: initialObservation.substrate,
-    });
-  const [sizeInputs, setSizeInputs] = useState<SizeInputs>(() => ({
-    length: createSizeInput(initialObservation.printLengthMm, unitSystem),
-    width: createSizeInput(initialObservation.printWidthMm, unitSystem),
-  }));
+    useStepAnswers<FootprintQuery>(
+      STEP_COUNT,
+      { gait: observation.gait, substrate: observation.substrate },
+      observation.printLengthMm === undefined ? undefined : SIZE_STEP_INDEX,
+    );
+  const [sizeInputs, setSizeInputs] = useState(() =>
+    createSizeInputs(observation, unitSystem),
+  );
+
+  // The ruler returns its size in a new observation.
+  const [previousObservation, setPreviousObservation] = useState(observation);
+  if (observation !== previousObservation) {
+    setPreviousObservation(observation);
+    setSizeInputs(createSizeInputs(observation, unitSystem));
+  }
+
+  const uncertaintyMm = observation.printUncertaintyMm;
   const lengthMm = getValidSizeMm(sizeInputs.length);
   const widthMm = getValidSizeMm(sizeInputs.width);
   const query = useMemo(
-    () => ({ ...answers, lengthMm, widthMm }),
-    [answers, lengthMm, widthMm],
+    () => ({ ...answers, lengthMm, widthMm, uncertaintyMm }),
+    [answers, lengthMm, widthMm, uncertaintyMm],
   );
   const { shape, toeCount, hasClaws, gait, substrate } = answers;
 
@@ -68,7 +89,7 @@ export function useFootprintKey(
     sizeInputs,
     setSizeText,
     observation: {
-      ...initialObservation,
+      ...observation,
       printLengthMm: lengthMm,
       printWidthMm: widthMm,
       gait,

@@ -13,9 +13,11 @@ export interface StepAnswers<Answers> {
   clearAnswers: () => void;
 }
 
+/** An answer never advances to `skippedStepIndex`, but to the step after it. */
 export function useStepAnswers<Answers>(
   stepCount: number,
   initialAnswers: Partial<Answers>,
+  skippedStepIndex?: number,
 ): StepAnswers<Partial<Answers>> {
   const [answers, setAnswers] = useState(initialAnswers);
   const [stepIndex, setStepIndex] = useState(0);
@@ -26,7 +28,8 @@ export function useStepAnswers<Answers>(
     setAnswer: (field, value) => {
       setAnswers({ ...answers, [field]: value });
       if (value !== undefined) {
-        setStepIndex(Math.min(stepIndex + 1, stepCount - 1));
+        const increment = stepIndex + 1 === skippedStepIndex ? 2 : 1;
+        setStepIndex(Math.min(stepIndex + increment, stepCount - 1));
       }
     },
     clearAnswers: () => {

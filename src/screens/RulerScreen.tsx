@@ -11,6 +11,8 @@ export default function RulerScreen({
   navigation,
   route: { params },
 }: ScreenProps<'Ruler'>): ReactElement {
+  const { returnRouteName, scannedPhoto } = params;
+
   // The editor is a second route, so that Back returns to the camera.
   function handlePhoto(
     photo: ObservationPhoto,
@@ -18,14 +20,38 @@ export default function RulerScreen({
   ): void {
     navigation.push('Ruler', {
       observation: { ...params.observation, source: 'ruler', photo },
+      returnRouteName,
+      scannedPhoto,
       tiltDegrees,
     });
   }
 
+  function handleRetake(): void {
+    if (navigation.getState().routes.at(-2)?.name === 'Ruler') {
+      navigation.goBack();
+    } else {
+      navigation.replace('Ruler', {
+        observation: params.observation && {
+          ...params.observation,
+          photo: undefined,
+        },
+        returnRouteName,
+        scannedPhoto,
+      });
+    }
+  }
+
   function handleSubmit(observation: PhotoObservation): void {
-    if (params.returnsToScan) {
+    if (returnRouteName) {
+      const result = scannedPhoto
+        ? { ...observation, source: 'scan', photo: scannedPhoto }
+        : observation;
       navigation.dispatch(
-        StackActions.popTo('ScanResult', { observation }, { merge: true }),
+        StackActions.popTo(
+          returnRouteName,
+          { observation: result },
+          { merge: true },
+        ),
       );
     } else {
       navigation.push('JournalEditor', {
@@ -42,8 +68,9 @@ export default function RulerScreen({
     <RulerEditor
       observation={{ ...params.observation, photo: params.observation.photo }}
       tiltDegrees={params.tiltDegrees}
-      submitLabel={params.returnsToScan ? 'Use this size' : 'Save'}
+      submitLabel={returnRouteName ? 'Use this size' : 'Save'}
       onSubmit={handleSubmit}
+      onRetake={handleRetake}
       onMatchesPress={(observation, readings) =>
         navigation.push('RulerMatches', { observation, readings })
       }

@@ -197,3 +197,13 @@ describe('Compare', () => {
     expect(await findComparedNames()).toEqual(['Red Fox', 'Swift Fox']);
   });
 });
+
+it('skips the size step when the observation has a size', async () => {
+  const observation = { source: 'ruler', printLengthMm: 65, printWidthMm: 50 };
+  await openRoute('FootprintKey', { observation });
+  await pressButton('Claws: not answered');
+  await pressControl('radio', 'Claw marks');
+  expect(
+    await screen.findByText('What pattern does the trail make?'),
+  ).toBeOnTheScreen();
+});

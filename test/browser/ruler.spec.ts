@@ -120,3 +120,39 @@ test.describe('measuring a footprint too large for the coyote that the scan rank
     await expect(app.getButton(/^Domestic Dog, .*100 × 85 mm/)).toBeVisible();
   });
 });
+
+test('returns a size measured on a second photo to the scan', async ({
+  app,
+}) => {
+  const ruler = new RulerPage(app);
+  await ruler.launchWithScene(COIN_SCENE);
+  for (const name of [
+    'Scan print',
+    'Take photo',
+    'Print',
+    'Measure',
+    'New photo',
+    'Take photo',
+  ]) {
+    await app.pressButton(name);
+  }
+  await ruler.setMarks(listScenePixels(COIN_SCENE));
+  await app.pressButton('Use this size');
+  await expect(app.getVisibleText('65 mm long, 50 mm wide')).toBeVisible();
+});
+
+test('adds a measured size to the answers of the footprint key', async ({
+  app,
+}) => {
+  const ruler = new RulerPage(app);
+  await ruler.launchWithScene(COIN_SCENE);
+  await app.pressButton(/^Print key/);
+  await app.chooseOptions(['Oval paw', '4 toes', 'Claw marks']);
+  await app.pressButton('Measure with the AR ruler');
+  await app.pressButton('Take photo');
+  await ruler.setMarks(listScenePixels(COIN_SCENE));
+  await app.pressButton('Use this size');
+  await expect(
+    app.getButton(/^Coyote.*Fits: shape, toes, claws, length, width/),
+  ).toBeVisible();
+});

@@ -16,12 +16,6 @@ async function launchAppOffline(app: AppPage, path: string) {
   await app.page.context().setOffline(true);
 }
 
-async function chooseOptions(app: AppPage, names: (string | RegExp)[]) {
-  for (const name of names) {
-    await app.page.getByRole('radio', { name, exact: true }).click();
-  }
-}
-
 async function readMatchCount(app: AppPage) {
   const text = await app.getVisibleText(/^[\d,]+ animals/).innerText();
   return Number(text.replace(/\D/g, ''));
@@ -43,13 +37,13 @@ test.describe('acceptance check 7: Quick identify ranks full matches first', () 
   test('lowers the match count with each answer', async ({ app }) => {
     for (const name of largeCarnivore) {
       const previousCount = await readMatchCount(app);
-      await chooseOptions(app, [name]);
+      await app.chooseOptions([name]);
       await expect.poll(() => readMatchCount(app)).toBeLessThan(previousCount);
     }
   });
 
   test('starts the list with a full match', async ({ app }) => {
-    await chooseOptions(app, largeCarnivore);
+    await app.chooseOptions(largeCarnivore);
     await app.pressButton('Show matches');
     await expect(app.getButton(/of 3 traits$/).first()).toHaveAccessibleName(
       /3 of 3 traits$/,
@@ -59,7 +53,7 @@ test.describe('acceptance check 7: Quick identify ranks full matches first', () 
   test('lists the first partial match after the last full match', async ({
     app,
   }) => {
-    await chooseOptions(app, [...largeCarnivore, 'Africa', '4 toes']);
+    await app.chooseOptions([...largeCarnivore, 'Africa', '4 toes']);
     const fullMatchCount = await readMatchCount(app);
     await app.pressButton('Show matches');
     const rows = app.getButton(/of 5 traits$/);
@@ -72,7 +66,7 @@ test.describe('footprint key to journal, through Compare and the species page', 
   test.beforeEach(async ({ app, page }) => {
     await launchAppOffline(app, '/identify');
     await app.pressButton(/^Print key/);
-    await chooseOptions(app, ['Oval paw', '4 toes', 'Claw marks']);
+    await app.chooseOptions(['Oval paw', '4 toes', 'Claw marks']);
     await page.getByRole('textbox', { name: 'Length' }).fill('6,5 cm');
     await page.getByRole('textbox', { name: 'Width' }).fill('50');
     await app.pressButton('Compare');

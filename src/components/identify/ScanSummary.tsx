@@ -72,7 +72,11 @@ export default function ScanSummary({
               label={sizeText ? 'Measure again' : 'Measure'}
               icon="ruler"
               onPress={() =>
-                navigation.push('Ruler', { observation, returnsToScan: true })
+                navigation.push('Ruler', {
+                  observation,
+                  returnRouteName: 'ScanResult',
+                  scannedPhoto: photo,
+                })
               }
             />
           </>

@@ -1,4 +1,4 @@
-/** Undo, Clear and the main action of the ruler. */
+/** The ruler's main action beside Undo and Clear, or beside New photo before the first mark. */
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
@@ -12,6 +12,7 @@ interface RulerActionsProps {
   submitLabel: string;
   canSubmit: boolean;
   onSubmit: () => void;
+  onRetake: () => void;
 }
 
 export default function RulerActions({
@@ -19,6 +20,7 @@ export default function RulerActions({
   submitLabel,
   canSubmit,
   onSubmit,
+  onRetake,
 }: RulerActionsProps): ReactElement {
   const { marks, canUndo, dispatch } = ruler;
   const isLargeText = useIsLargeText();
@@ -36,10 +38,16 @@ export default function RulerActions({
       onPress: () => dispatch({ type: 'clear' }),
     },
   ] as const;
+  const retakeButton = {
+    label: 'New photo',
+    icon: 'camera-retake-outline',
+    onPress: onRetake,
+  } as const;
+  const buttons = marks.length > 0 || canUndo ? editButtons : [retakeButton];
 
   return (
     <View style={styles.row}>
-      {editButtons.map(buttonProps =>
+      {buttons.map(buttonProps =>
         isLargeText ? (
           <IconButton key={buttonProps.label} {...buttonProps} />
         ) : (

@@ -23,6 +23,7 @@ interface RulerEditorProps {
   tiltDegrees: number | undefined;
   submitLabel: string;
   onSubmit: (observation: PhotoObservation) => void;
+  onRetake: () => void;
   onMatchesPress: (
     observation: PhotoObservation,
     readings: FootprintReadings,
@@ -36,6 +37,7 @@ export default function RulerEditor({
   tiltDegrees,
   submitLabel,
   onSubmit,
+  onRetake,
   onMatchesPress,
 }: RulerEditorProps): ReactElement {
   const styles = useStyles();
@@ -76,6 +78,7 @@ export default function RulerEditor({
           submitLabel={submitLabel}
           canSubmit={readings !== undefined}
           onSubmit={() => onSubmit(measuredObservation)}
+          onRetake={onRetake}
         />
       </View>
     </View>

@@ -1,4 +1,4 @@
-/** Text fields for the length and width of a footprint, in any unit. */
+/** Text fields for the length and width of a footprint, in any unit, and a link to the ruler. */
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -6,13 +6,17 @@ import {
   type DimensionName,
   type SizeInputs,
 } from '../../domain/tracks/sizeInputs';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSetting } from '../../hooks/useSettings';
 import { SPACING } from '../../theme/metrics';
+import type { Observation } from '../../types/observation';
 import AppText from '../common/AppText';
+import Button from '../common/Button';
 import TextField from '../common/TextField';
 
 interface FootprintSizeFieldsProps {
   sizeInputs: SizeInputs;
+  observation: Observation;
   onChange: (dimensionName: DimensionName, text: string) => void;
 }
 
@@ -22,14 +26,16 @@ const FIELD_LABELS: Record<DimensionName, string> = {
 };
 
 const FORMAT_HINTS = {
-  metric: 'Type 65, 6,5 cm or 2 1/2 in. A plain number is millimetres.',
-  imperial: 'Type 2.5, 2 1/2 in or 65 mm. A plain number is inches.',
+  metric: 'A plain number is millimetres. “6.5 cm” and “2 1/2 in” work too.',
+  imperial: 'A plain number is inches. “2 1/2” and “65 mm” work too.',
 };
 
 export default function FootprintSizeFields({
   sizeInputs,
+  observation,
   onChange,
 }: FootprintSizeFieldsProps): ReactElement {
+  const navigation = useAppNavigation();
   const unitSystem = useSetting('unitSystem');
   return (
     <>
@@ -58,6 +64,17 @@ export default function FootprintSizeFields({
       <AppText variant="caption" color="secondaryText">
         {FORMAT_HINTS[unitSystem]}
       </AppText>
+      <Button
+        label="Measure with the AR ruler"
+        icon="ruler"
+        variant="secondary"
+        onPress={() =>
+          navigation.push('Ruler', {
+            observation,
+            returnRouteName: 'FootprintKey',
+          })
+        }
+      />
     </>
   );
 }

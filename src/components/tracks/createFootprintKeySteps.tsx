@@ -15,7 +15,7 @@ import FootprintSizeFields from './FootprintSizeFields';
 import type { FormStep } from './StepForm';
 
 export function createFootprintKeySteps(
-  { query, sizeInputs, setAnswer, setSizeText }: FootprintKey,
+  { query, sizeInputs, observation, setAnswer, setSizeText }: FootprintKey,
   unitSystem: UnitSystem,
   locationName: string | undefined,
 ): FormStep[] {
@@ -35,7 +35,11 @@ export function createFootprintKeySteps(
       hint: 'Measure its floor, not its rim, and leave out claws and dewclaws.',
       answerLabel: formatEnteredSize(query, unitSystem),
       input: (
-        <FootprintSizeFields sizeInputs={sizeInputs} onChange={setSizeText} />
+        <FootprintSizeFields
+          sizeInputs={sizeInputs}
+          observation={observation}
+          onChange={setSizeText}
+        />
       ),
     },
     createChoiceStep(GAIT_QUESTION, query.gait, value =>

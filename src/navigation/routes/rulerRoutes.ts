@@ -1,14 +1,17 @@
 /** Routes of the ruler. */
 import RulerMatchesScreen from '../../screens/RulerMatchesScreen';
 import RulerScreen from '../../screens/RulerScreen';
-import type { Observation } from '../../types/observation';
+import type { Observation, ObservationPhoto } from '../../types/observation';
 import type { FootprintReadings } from '../../types/ruler';
 import type { RouteTable } from '../types';
 
 export type RulerParamList = {
   Ruler: {
     observation?: Observation;
-    returnsToScan?: boolean;
+    /** The route below that receives the size. Without it, the size goes to the journal. */
+    returnRouteName?: 'ScanResult' | 'FootprintKey';
+    /** A scan keeps this photo, even when the size is measured on another. */
+    scannedPhoto?: ObservationPhoto;
     /** The phone's tilt when the ruler's camera took `observation.photo`. */
     tiltDegrees?: number;
   };

@@ -9,7 +9,7 @@ import {
   type StoredRecords,
 } from '../../factories/storedValues';
 
-interface LaunchOptions extends StoredRecords {
+export interface LaunchOptions extends StoredRecords {
   preview?: Partial<PreviewSettings>;
 }
 
@@ -83,6 +83,12 @@ export class AppPage {
 
   async pressButton(name: string | RegExp): Promise<void> {
     await this.getButton(name).click();
+  }
+
+  async chooseOptions(names: readonly (string | RegExp)[]): Promise<void> {
+    for (const name of names) {
+      await this.page.getByRole('radio', { name, exact: true }).click();
+    }
   }
 
   async openTab(name: string): Promise<void> {
