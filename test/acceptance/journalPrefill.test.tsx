@@ -173,3 +173,17 @@ it('keeps an edit that another tab saved during the scan', async () => {
     { speciesId: 'canis-latrans', text: 'Saved in the Journal tab' },
   ]);
 });
+
+it('copies the species and substrate of the previous entry on request', async () => {
+  const previousEntry = createTestEntry({
+    observedAt: createLocalTimestamp(new Date()),
+    substrate: 'snow',
+  });
+  const device = createTestDevice({ journalEntries: [previousEntry] });
+  await renderRoute('JournalEditor', {}, device);
+  await pressButton('Same as last note: Red Fox · Snow');
+  await submitEntryForm();
+  expect(await readStoredEntries(device)).toMatchObject(
+    Array(2).fill({ speciesId: 'vulpes-vulpes', substrate: 'snow' }),
+  );
+});

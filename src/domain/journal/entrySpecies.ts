@@ -28,6 +28,11 @@ export function createEntrySpecies(species: SpeciesSummary): EntrySpecies {
   };
 }
 
+export function getEntrySpecies(entry: JournalEntry): EntrySpecies {
+  const { speciesId, speciesName, scientificName, iucnStatus } = entry;
+  return { speciesId, speciesName, scientificName, iucnStatus };
+}
+
 export function findEntrySpecies(
   speciesIndex: SpeciesIndex | undefined,
   speciesId: string | undefined,

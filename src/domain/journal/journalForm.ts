@@ -12,6 +12,7 @@ import { MM_PER_INCH } from '../units/formatMeasurement';
 import { formatCount } from '../units/formatNumber';
 import { parseLength, type ParsedLength } from '../units/parseLength';
 import { createLocalTimestamp } from '../time/timestamps';
+import { getEntrySpecies } from './entrySpecies';
 
 type EntryContent = Omit<JournalEntry, 'id' | 'createdAt' | 'updatedAt'>;
 export type LengthFieldName = (typeof LENGTH_FIELD_NAMES)[number];
@@ -112,10 +113,9 @@ export function convertEntryToFormValues(
   entry: JournalEntry,
   unitSystem: UnitSystem,
 ): JournalFormValues {
-  const { speciesId, speciesName, scientificName, iucnStatus, lat, lon } =
-    entry;
+  const { lat, lon } = entry;
   return {
-    species: { speciesId, speciesName, scientificName, iucnStatus },
+    species: getEntrySpecies(entry),
     observedAt: entry.observedAt,
     coordinates: lat !== null && lon !== null ? { lat, lon } : null,
     text: entry.text,

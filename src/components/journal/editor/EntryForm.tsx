@@ -18,6 +18,7 @@ import EditorHeaderButtons from './EditorHeaderButtons';
 import EntryTextField from './EntryTextField';
 import ObservedAtField from './ObservedAtField';
 import PhotosField from './PhotosField';
+import RepeatFieldsChip from './RepeatFieldsChip';
 import SavedEntryActions from './SavedEntryActions';
 import SpeciesField from './SpeciesField';
 import TrackFields from './TrackFields';
@@ -48,7 +49,8 @@ export default function EntryForm({
   /** The form focuses an invalid text input itself; the other fields are at the top. */
   function handleInvalid(errors: FieldErrors<JournalFormValues>): void {
     if (errors.species || errors.observedAt) {
-      scrollRef.current?.scrollTo({ y: 0 });
+      Keyboard.dismiss();
+      scrollRef.current?.scrollTo({ y: 0, animated: false });
     }
   }
 
@@ -77,6 +79,7 @@ export default function EntryForm({
         }
       >
         <SpeciesField />
+        {!savedEntry && <RepeatFieldsChip />}
         <EntryTextField />
         <Section title="When and where">
           <ObservedAtField />
