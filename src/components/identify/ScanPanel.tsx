@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePhotoInput } from '../../hooks/usePhotoInput';
 import { useScanGuard } from '../../hooks/useScanGuard';
 import { RADII, SPACING } from '../../theme/metrics';
@@ -18,6 +19,9 @@ export default function ScanPanel(): ReactElement {
   const navigation = useAppNavigation();
   const { isScanAvailable, runScanAction } = useScanGuard();
   const { isImporting, pickPhotos } = usePhotoInput();
+  const unavailableReason = useIsOnline()
+    ? 'This version can’t scan.'
+    : 'Scanning needs a signal.';
 
   async function scanGalleryPhoto(): Promise<void> {
     const [photo] = await pickPhotos(1);
@@ -38,7 +42,7 @@ export default function ScanPanel(): ReactElement {
           <AppText>
             {isScanAvailable
               ? 'Scan a print or an animal to get up to three likely names.'
-              : 'Scanning isn’t available right now. You can save a photo for later.'}
+              : `${unavailableReason} Use the tools below, or save a photo for later.`}
           </AppText>
         </View>
         {!isLargeText && (

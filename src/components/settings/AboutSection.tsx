@@ -29,7 +29,7 @@ export default function AboutSection(): ReactElement {
         />
         <TextRow
           title="Who wrote the guide"
-          detail="Accounts, tips and articles are model-written: an AI wrote them, and they are not reviewed by a specialist. Check anything that your safety depends on."
+          detail="Descriptions, tips and articles are model-written: an AI wrote them, and they are not reviewed by a specialist. Check anything that your safety depends on."
         />
         <TextRow
           title="Versions"
