@@ -27,12 +27,12 @@ export default function CatalogProvider({
   bundledCatalog,
   children,
 }: CatalogProviderProps): ReactNode {
-  const { fileSystem } = useDevice();
+  const device = useDevice();
   const { mediaUrl } = useConfig();
   const isOnline = useIsOnline();
   const [catalog, setCatalog] = useState<Catalog | null>(null);
   const [manager] = useState(
-    () => new CatalogManager(fileSystem, bundledCatalog, setCatalog),
+    () => new CatalogManager(device, bundledCatalog, setCatalog),
   );
   const isOpen = catalog !== null;
 

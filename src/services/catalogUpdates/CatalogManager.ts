@@ -6,7 +6,6 @@ import type {
   ChunkSource,
   SerializedCatalog,
 } from '../../types/catalog';
-import type { FileSystemAdapter } from '../../types/storage';
 import { createBundledChunkSource, createCatalog } from '../catalogService';
 import {
   deleteInactiveBundles,
@@ -15,7 +14,7 @@ import {
   isBundleIntact,
   openBundleFile,
 } from './bundleStorage';
-import { downloadUpdate } from './downloadUpdate';
+import { downloadUpdate, type CatalogStorage } from './downloadUpdate';
 
 export class CatalogManager {
   private readonly bundledSource: ChunkSource;
@@ -26,7 +25,7 @@ export class CatalogManager {
   private isUpToDate = false;
 
   constructor(
-    private readonly fileSystem: FileSystemAdapter,
+    private readonly storage: CatalogStorage,
     bundledCatalog: SerializedCatalog,
     private readonly onCatalogChange: (catalog: Catalog) => void,
   ) {
@@ -37,7 +36,7 @@ export class CatalogManager {
   async openCatalog(): Promise<void> {
     try {
       const meta = await findNewestBundle(
-        this.fileSystem,
+        this.storage.fileSystem,
         this.bundledSource.version,
       );
       if (meta) {
@@ -56,7 +55,7 @@ export class CatalogManager {
       if (this.activeMeta) {
         await this.revertDamagedDownload(this.activeMeta);
       }
-      await deleteInactiveBundles(this.fileSystem, this.activeMeta);
+      await deleteInactiveBundles(this.storage.fileSystem, this.activeMeta);
     });
   }
 
@@ -67,10 +66,10 @@ export class CatalogManager {
         return;
       }
       const { version } = this.activeMeta ?? this.bundledSource;
-      const meta = await downloadUpdate(this.fileSystem, mediaUrl, version);
+      const meta = await downloadUpdate(this.storage, mediaUrl, version);
       if (meta) {
         await this.activateDownload(meta);
-        await deleteInactiveBundles(this.fileSystem, meta);
+        await deleteInactiveBundles(this.storage.fileSystem, meta);
       }
       this.isUpToDate = true;
     });
@@ -82,9 +81,9 @@ export class CatalogManager {
   }
 
   private async activateDownload(meta: CatalogMeta): Promise<void> {
-    const path = getBundlePath(this.fileSystem, meta);
+    const path = getBundlePath(this.storage.fileSystem, meta);
     const catalog = createCatalog(
-      await openBundleFile(this.fileSystem, path, meta.version),
+      await openBundleFile(this.storage.fileSystem, path, meta.version),
     );
     this.activeMeta = meta;
     this.onCatalogChange({
@@ -101,7 +100,7 @@ export class CatalogManager {
   }
 
   private async revertDamagedDownload(meta: CatalogMeta): Promise<void> {
-    const isIntact = await isBundleIntact(this.fileSystem, meta);
+    const isIntact = await isBundleIntact(this.storage.fileSystem, meta);
     if (!isIntact && meta === this.activeMeta) {
       this.activateBundledCatalog();
     }

@@ -8,11 +8,18 @@ import {
   type CatalogMeta,
   type CatalogRelease,
 } from '../../types/catalog';
+import type { DeviceAdapters } from '../../types/device';
 import type { FileSystemAdapter } from '../../types/storage';
 import { downloadVerifiedFile } from '../downloadService';
 import { sendRequest } from '../httpClient';
 import { getBundlePath, openBundleFile } from './bundleStorage';
+import { isBundleRejected, recordRejectedBundle } from './rejectedBundle';
 import { validateCatalog } from './validateCatalog';
+
+export type CatalogStorage = Pick<
+  DeviceAdapters,
+  'fileSystem' | 'keyValueStorage'
+>;
 
 export const VERSION_FILE_TIMEOUT_MS = 15_000;
 /** An update must leave this much space for journal entries and their photos. */
@@ -48,26 +55,38 @@ async function assertFreeSpace(
   }
 }
 
-/** Returns null when there is no usable update. A rejection leaves no file behind. */
+/** Resolves false for a hash mismatch, and rejects for a schema violation. */
+async function verifyBundle(
+  { fileSystem, keyValueStorage }: CatalogStorage,
+  path: string,
+  { version, sha256 }: CatalogRelease,
+): Promise<boolean> {
+  if ((await fileSystem.calculateSha256(path)) !== sha256) {
+    await recordRejectedBundle(keyValueStorage, sha256);
+    return false;
+  }
+  try {
+    await validateCatalog(await openBundleFile(fileSystem, path, version));
+    return true;
+  } catch (error) {
+    await recordRejectedBundle(keyValueStorage, sha256);
+    throw error;
+  }
+}
+
+/** Returns null when there is no usable update. A failure leaves no file behind. */
 export async function downloadUpdate(
-  fileSystem: FileSystemAdapter,
+  storage: CatalogStorage,
   mediaUrl: string,
   currentVersion: number,
 ): Promise<CatalogMeta | null> {
+  const { fileSystem, keyValueStorage } = storage;
   const release = await fetchNewerRelease(mediaUrl, currentVersion);
-  if (!release) {
+  if (!release || (await isBundleRejected(keyValueStorage, release.sha256))) {
     return null;
   }
   const { schemaVersion, version, bundleKey, sizeBytes, sha256 } = release;
   await assertFreeSpace(fileSystem, sizeBytes);
-
-  async function verifyFile(path: string): Promise<boolean> {
-    if ((await fileSystem.calculateSha256(path)) !== sha256) {
-      return false;
-    }
-    await validateCatalog(await openBundleFile(fileSystem, path, version));
-    return true;
-  }
 
   const downloadedAt = new Date().toISOString();
   const meta = { schemaVersion, version, downloadedAt, sha256 };
@@ -75,7 +94,9 @@ export async function downloadUpdate(
     url: getMediaUrl(mediaUrl, bundleKey),
     destinationPath: getBundlePath(fileSystem, meta),
     maxSizeBytes: sizeBytes,
-    verifyFile,
+    // A truncated transfer does not make the bundle invalid, so it is not recorded.
+    verifyFile: async (path, receivedBytes) =>
+      receivedBytes === sizeBytes && verifyBundle(storage, path, release),
   });
   return meta;
 }

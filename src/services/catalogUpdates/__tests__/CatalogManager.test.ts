@@ -18,7 +18,7 @@ let bundlePath;
 beforeEach(async () => {
   installation = new TestInstallation();
   fileSystem = installation.fileSystem;
-  await installation.launchAndInstall(release);
+  await installation.installRelease(release);
   [bundlePath] = fileSystem.listPaths();
 });
 
@@ -57,7 +57,7 @@ describe('an installed update', () => {
   });
 
   it('is deleted once a newer update is active', async () => {
-    await installation.launchAndInstall(createTestRelease(BUNDLED_VERSION + 2));
+    await installation.installRelease(createTestRelease(BUNDLED_VERSION + 2));
     expect(fileSystem.listPaths()).not.toContain(bundlePath);
   });
 

@@ -2,6 +2,7 @@
 import MockAdapter from 'axios-mock-adapter';
 import { serveRelease } from '../../../../test/factories/catalogRelease';
 import { FakeFileSystem } from '../../../../test/fakes/FakeFileSystem';
+import { FakeKeyValueStorage } from '../../../../test/fakes/FakeKeyValueStorage';
 import { bundledCatalog } from '../../../../test/support/bundledCatalog';
 import { axiosInstance } from '../../httpClient';
 import { loadFirstSpeciesPage } from '../../speciesService';
@@ -9,13 +10,14 @@ import { CatalogManager } from '../CatalogManager';
 
 export class TestInstallation {
   fileSystem = new FakeFileSystem();
+  keyValueStorage = new FakeKeyValueStorage();
   mockHttp = new MockAdapter(axiosInstance);
   manager;
   catalog;
 
   async launchApp(shippedCatalog = bundledCatalog) {
     this.manager = new CatalogManager(
-      this.fileSystem,
+      { fileSystem: this.fileSystem, keyValueStorage: this.keyValueStorage },
       shippedCatalog,
       catalog => {
         this.catalog = catalog;
@@ -32,7 +34,8 @@ export class TestInstallation {
     return this.manager.installUpdate('https://media.test');
   }
 
-  async launchAndInstall(release) {
+  /** Serves `release`, launches the app and runs its update check. */
+  async installRelease(release) {
     this.serveRelease(release);
     await this.launchApp();
     await this.installUpdate();

@@ -26,7 +26,7 @@ let initialPaths;
 beforeEach(async () => {
   installation = new TestInstallation();
   fileSystem = installation.fileSystem;
-  await installation.launchAndInstall(currentRelease);
+  await installation.installRelease(currentRelease);
   initialPaths = fileSystem.listPaths();
   fileSystem.downloadRequests.length = 0;
   installation.serveRelease(nextRelease);

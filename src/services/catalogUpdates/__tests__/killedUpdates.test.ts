@@ -23,7 +23,7 @@ function runUpdateUntil(installation, operation) {
 }
 
 /** A new process loads the download service again, and so treats existing temporary files as interrupted. */
-async function relaunchAndCleanUp(installation) {
+async function relaunchAppWithCleanup(installation) {
   let downloadService;
   jest.isolateModules(() => {
     downloadService = require('../../downloadService');
@@ -50,11 +50,11 @@ describe.each([
     // The killed update's stall timer must not outlive the test.
     jest.useFakeTimers({ advanceTimers: 1 });
     installation = new TestInstallation();
-    await installation.launchAndInstall(createTestRelease(CURRENT_VERSION));
+    await installation.installRelease(createTestRelease(CURRENT_VERSION));
     await installation.launchApp();
     installation.serveRelease(createTestRelease(NEXT_VERSION));
     await runUpdateUntil(installation, operation);
-    await relaunchAndCleanUp(installation);
+    await relaunchAppWithCleanup(installation);
     jest.useRealTimers();
   });
 
