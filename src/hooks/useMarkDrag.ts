@@ -12,7 +12,7 @@ import type { Ruler } from './useRuler';
 interface ActiveDrag {
   index: number;
   startPixel: DrawingPoint;
-  /** Where the finger landed; the mark keeps its offset from the finger. */
+  /** The initial touch position. The mark keeps its offset from the touch. */
   touchPixel: DrawingPoint;
 }
 

@@ -11,7 +11,7 @@ export type InputMethod = 'tap' | 'magnifier';
 export interface MarkPosition extends DrawingPoint {
   inputMethod: InputMethod;
   /** Standard deviation of the placement error along each axis. */
-  scatterPx: number;
+  deviationPx: number;
 }
 
 export interface Mark extends MarkPosition {

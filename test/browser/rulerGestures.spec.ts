@@ -19,7 +19,7 @@ const test = baseTest.extend<{ ruler: RulerPage }>({
   },
 });
 
-async function pinchOut(ruler: RulerPage) {
+async function performPinchOut(ruler: RulerPage) {
   const { x, y } = await ruler.convertToScreen(TOE_PIXEL);
   const session = await ruler.page.context().newCDPSession(ruler.page);
   const createTouchPoints = (offset: number) => [
@@ -56,12 +56,12 @@ test.describe('a pinch that starts on a mark', () => {
 
   test('enlarges the photo', async ({ ruler }) => {
     const { width } = await ruler.getPhotoBox();
-    await pinchOut(ruler);
+    await performPinchOut(ruler);
     expect((await ruler.getPhotoBox()).width).toBeGreaterThan(1.5 * width);
   });
 
   test('leaves the reading unchanged', async ({ ruler }) => {
-    await pinchOut(ruler);
+    await performPinchOut(ruler);
     await ruler.clickPixel(HEEL_PIXEL);
     expect(await ruler.readMillimeters('Length')).toBe(65);
   });

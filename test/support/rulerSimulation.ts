@@ -29,7 +29,7 @@ interface AccuracySummary {
   coverage: number;
 }
 
-const SCATTER_POINTS = { tap: 3, magnifier: 0.5 };
+const DEVIATION_POINTS = { tap: 3, magnifier: 0.5 };
 const SCREEN_WIDTH_POINTS = 390;
 
 /** The Box-Muller transform. */
@@ -44,11 +44,11 @@ function sampleMarks(
   { inputMethod = 'magnifier', zoom = 1 }: SimulationOptions,
 ): Mark[] {
   const pointsPerPixel = (zoom * SCREEN_WIDTH_POINTS) / IMAGE_SIZE.width;
-  const scatterPx = SCATTER_POINTS[inputMethod] / pointsPerPixel;
+  const deviationPx = DEVIATION_POINTS[inputMethod] / pointsPerPixel;
   return createTestMarks(pixels, inputMethod, pointsPerPixel).map(mark => ({
     ...mark,
-    x: mark.x + sampleNormal(random, scatterPx),
-    y: mark.y + sampleNormal(random, scatterPx),
+    x: mark.x + sampleNormal(random, deviationPx),
+    y: mark.y + sampleNormal(random, deviationPx),
   }));
 }
 

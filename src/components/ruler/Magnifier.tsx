@@ -1,4 +1,4 @@
-/** An enlarged view of the mark being set, in whichever top corner is clear of the finger. */
+/** An enlarged view of the mark being set, in a top corner that the touch does not cover. */
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
@@ -21,12 +21,12 @@ interface MagnifierProps extends PhotoLayerProps {
   selectedMark: Mark | undefined;
 }
 
-const SIZE = 116;
+const MAGNIFIER_SIZE = 116;
 const MAGNIFICATION = 3;
 const HIDE_DELAY_MS = 1600;
 const FADE_TIMING = { duration: 120 };
 /** A mark within this distance of the top left corner moves the magnifier to the right. */
-const CLEARANCE = SPACING.sm + SIZE + MIN_TOUCH_SIZE;
+const CORNER_CLEARANCE = SPACING.sm + MAGNIFIER_SIZE + MIN_TOUCH_SIZE;
 /** Four arms around an open center, which leaves the target visible. */
 const CROSSHAIR_PATH = 'M-20 0H-3M3 0H20M0 -20V-3M0 3V20';
 
@@ -51,7 +51,7 @@ export default function Magnifier({
     const pixel = drag ? livePixels.get()[drag.index] : selectedMark;
     const { center, pointsPerPixel } = viewport.get();
     return {
-      size: { width: SIZE, height: SIZE },
+      size: { width: MAGNIFIER_SIZE, height: MAGNIFIER_SIZE },
       center: pixel ?? center,
       pointsPerPixel: pointsPerPixel * MAGNIFICATION,
     };
@@ -62,10 +62,11 @@ export default function Magnifier({
       magnifiedViewport.get().center,
       viewport.get(),
     );
-    const isOnRight = x < Math.min(CLEARANCE, width / 2) && y < CLEARANCE;
+    const isOnRight =
+      x < Math.min(CORNER_CLEARANCE, width / 2) && y < CORNER_CLEARANCE;
     return {
       transform: [
-        { translateX: isOnRight ? width - SIZE - 2 * SPACING.sm : 0 },
+        { translateX: isOnRight ? width - MAGNIFIER_SIZE - 2 * SPACING.sm : 0 },
       ],
     };
   });
@@ -76,10 +77,10 @@ export default function Magnifier({
   return (
     <Animated.View
       testID="ruler-magnifier"
-      style={[styles.lens, positionStyle, opacityStyle]}
+      style={[styles.magnifier, positionStyle, opacityStyle]}
     >
       <PhotoLayer {...layerProps} viewport={magnifiedViewport} />
-      <View style={styles.rim}>
+      <View style={styles.border}>
         <Svg width={44} height={44} viewBox="-22 -22 44 44">
           <Path
             d={CROSSHAIR_PATH}
@@ -99,16 +100,16 @@ export default function Magnifier({
 
 const useStyles = createThemedStyles(({ colors }) =>
   StyleSheet.create({
-    lens: {
-      ...createCircleStyle(SIZE),
+    magnifier: {
+      ...createCircleStyle(MAGNIFIER_SIZE),
       position: 'absolute',
       left: SPACING.sm,
       top: SPACING.sm,
       overflow: 'hidden',
       backgroundColor: colors.viewfinder,
     },
-    rim: {
-      ...createCircleStyle(SIZE),
+    border: {
+      ...createCircleStyle(MAGNIFIER_SIZE),
       borderWidth: 3,
       borderColor: colors.onViewfinder,
     },

@@ -1,4 +1,4 @@
-/** The ring that shows a mark and invites a drag, positioned on the UI thread. */
+/** A mark's drag handle, positioned on the UI thread. */
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {

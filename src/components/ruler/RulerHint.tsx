@@ -6,7 +6,7 @@ import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Ruler } from '../../hooks/useRuler';
 import { SPACING } from '../../theme/metrics';
 import AppText from '../common/AppText';
-import GuidePicture from './GuidePicture';
+import HintIllustration from './HintIllustration';
 
 interface RulerHintProps {
   ruler: Ruler;
@@ -40,7 +40,7 @@ export default function RulerHint({
   return (
     <View aria-live="polite">
       <View style={styles.row}>
-        <GuidePicture step={nextStep} referenceKind={reference.kind} />
+        <HintIllustration step={nextStep} referenceKind={reference.kind} />
         <View style={styles.texts}>
           <AppText variant="cardTitle">{title}</AppText>
           {!isLargeText && messageText}

@@ -1,4 +1,5 @@
 /** Plane geometry of the marks on a photo. */
+import { sort, sum } from 'd3-array';
 import type { DrawingPoint } from '../../types/drawing';
 
 export function calculateDistance(
@@ -25,13 +26,9 @@ export function findNearestIndex(
 export function sortClockwise<Point extends DrawingPoint>(
   points: readonly Point[],
 ): Point[] {
-  const centerX = points.reduce((sum, { x }) => sum + x, 0) / points.length;
-  const centerY = points.reduce((sum, { y }) => sum + y, 0) / points.length;
-  const calculateAngle = ({ x, y }: Point): number =>
-    Math.atan2(y - centerY, x - centerX);
-  return [...points].sort(
-    (left, right) => calculateAngle(left) - calculateAngle(right),
-  );
+  const centerX = sum(points, point => point.x) / points.length;
+  const centerY = sum(points, point => point.y) / points.length;
+  return sort(points, ({ x, y }) => Math.atan2(y - centerY, x - centerX));
 }
 
 /** 1 for a clockwise right angle, 0 for collinear points, and negative for a counterclockwise turn. */

@@ -2,10 +2,10 @@
 import type { DrawingPoint } from '../../types/drawing';
 import type { InputMethod, MarkPosition } from '../../types/ruler';
 
-/** A fingertip covers its target; the magnifier shows it during a drag or a nudge. */
-const SCATTER_POINTS = { tap: 3, magnifier: 0.5 };
+/** Standard deviations. A tap occludes its target, which the magnifier displays during a drag or nudge. */
+const DEVIATION_POINTS = { tap: 3, magnifier: 0.5 };
 /** No zoom resolves an edge more finely than the photo does. */
-const MIN_SCATTER_PX = 0.5;
+const MIN_DEVIATION_PX = 0.5;
 
 export function createMarkPosition(
   { x, y }: DrawingPoint,
@@ -17,9 +17,9 @@ export function createMarkPosition(
     x,
     y,
     inputMethod,
-    scatterPx: Math.max(
-      MIN_SCATTER_PX,
-      SCATTER_POINTS[inputMethod] / pointsPerPixel,
+    deviationPx: Math.max(
+      MIN_DEVIATION_PX,
+      DEVIATION_POINTS[inputMethod] / pointsPerPixel,
     ),
   };
 }

@@ -25,6 +25,7 @@ export const COIN_REFERENCES: readonly RulerReference[] = [
   createCoin('euro-2', '2 euros', 25.75),
   createCoin('uk-10-pence', 'UK 10p', 24.5),
   createCoin('uk-2-pounds', 'UK £2', 28.4),
+  createCoin('poland-5-zloty', '5 złoty', 24),
   createCoin('canada-quarter', 'Canadian quarter', 23.88),
   createCoin('canada-2-dollars', 'Canadian $2', 28),
   createCoin('australia-1-dollar', 'Australian $1', 25),

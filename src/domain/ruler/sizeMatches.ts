@@ -1,4 +1,4 @@
-/** Groups a ranking by paw, hoof and bird foot, which a size alone cannot tell apart. */
+/** Groups a ranking by paw, hoof and bird foot, which a size alone cannot distinguish. */
 import type { FootprintMatch, FootprintShape } from '../../types/footprint';
 
 export const FOOT_TYPE_OPTIONS = [

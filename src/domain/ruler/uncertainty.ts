@@ -1,4 +1,4 @@
-/** Estimates a reading's uncertainty from placement scatter, uncorrected tilt and rounding. */
+/** Estimates a reading's uncertainty from position error, uncorrected tilt and rounding. */
 import type { Size } from '../../types/device';
 import type { DrawingPoint } from '../../types/drawing';
 import type { MarkPosition, RulerReference } from '../../types/ruler';
@@ -29,12 +29,12 @@ const MAX_MODELED_TILT_DEGREES = 50;
 /** Focal length over the photo's long side, for a 26 mm equivalent lens. */
 const FOCAL_LENGTH_RATIO = 0.75;
 
-/** Shifts each coordinate by its scatter, and adds the changes of the reading in quadrature. */
-function calculatePlacementDeviationMm(
+/** Shifts each coordinate by its standard deviation, and adds the changes of the reading in quadrature. */
+function calculatePositionDeviationMm(
   points: readonly MarkPosition[],
   reference: RulerReference,
 ): number {
-  function measureWithShift(
+  function measureShiftedSpan(
     shiftedPoint: MarkPosition,
     deltaX: number,
     deltaY: number,
@@ -47,12 +47,12 @@ function calculatePlacementDeviationMm(
     return calculateSpanLengthMm(shiftedPoints, reference);
   }
   const changesMm = points.flatMap(point => {
-    const halfStep = point.scatterPx / 2;
+    const halfStep = point.deviationPx / 2;
     return [
-      measureWithShift(point, halfStep, 0) -
-        measureWithShift(point, -halfStep, 0),
-      measureWithShift(point, 0, halfStep) -
-        measureWithShift(point, 0, -halfStep),
+      measureShiftedSpan(point, halfStep, 0) -
+        measureShiftedSpan(point, -halfStep, 0),
+      measureShiftedSpan(point, 0, halfStep) -
+        measureShiftedSpan(point, 0, -halfStep),
     ];
   });
   return Math.hypot(...changesMm);
@@ -104,7 +104,7 @@ export function calculateUncertaintyMm(
 ): number {
   const { reference } = context;
   const deviationMm = Math.hypot(
-    calculatePlacementDeviationMm(points, reference),
+    calculatePositionDeviationMm(points, reference),
     ROUNDING_DEVIATION_MM,
   );
   const tiltErrorMm =

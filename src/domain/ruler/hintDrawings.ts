@@ -4,7 +4,7 @@ import type { ReferenceKind } from '../../types/ruler';
 import { calculateFitScale } from '../drawing/box';
 import type { DimensionName } from '../tracks/sizeInputs';
 
-interface GuideDrawing {
+interface HintDrawing {
   description: string;
   /** The marks, in the order of the hints. */
   points: DrawingPoint[];
@@ -12,9 +12,9 @@ interface GuideDrawing {
   outlinePath?: string;
 }
 
-export const GUIDE_VIEW_BOX: Box = { x: -32, y: -36, width: 64, height: 72 };
-/** Holds the measured part of the footprint, and leaves room above for the claws. */
-export const GUIDE_FOOTPRINT_BOX: Box = {
+export const HINT_VIEW_BOX: Box = { x: -32, y: -36, width: 64, height: 72 };
+/** Holds the measured part of the footprint, and leaves a margin above for the claws. */
+export const HINT_FOOTPRINT_BOX: Box = {
   x: -25,
   y: -22,
   width: 50,
@@ -34,7 +34,7 @@ function createHorizontalPair(
 const CARD_PATH =
   'M-17-15h34a7 7 0 0 1 7 7v16a7 7 0 0 1-7 7h-34a7 7 0 0 1-7-7v-16a7 7 0 0 1 7-7zM-17-9h9v6h-9zM-17 8h22';
 
-export const REFERENCE_GUIDES: Record<ReferenceKind, GuideDrawing> = {
+export const REFERENCE_HINT_DRAWINGS: Record<ReferenceKind, HintDrawing> = {
   coin: {
     description: 'A coin, marked on two opposite edges',
     points: createHorizontalPair(22),
@@ -62,12 +62,12 @@ export const REFERENCE_GUIDES: Record<ReferenceKind, GuideDrawing> = {
   },
 };
 
-export function createFootprintGuide(
+export function createFootprintHintDrawing(
   { measuredBox }: FootDrawing,
   dimensionName: DimensionName,
-): GuideDrawing {
-  const scale = calculateFitScale(measuredBox, GUIDE_FOOTPRINT_BOX);
-  const centerY = GUIDE_FOOTPRINT_BOX.y + GUIDE_FOOTPRINT_BOX.height / 2;
+): HintDrawing {
+  const scale = calculateFitScale(measuredBox, HINT_FOOTPRINT_BOX);
+  const centerY = HINT_FOOTPRINT_BOX.y + HINT_FOOTPRINT_BOX.height / 2;
   if (dimensionName === 'width') {
     return {
       description: 'A paw print, marked across its widest part',
