@@ -1,6 +1,7 @@
 /** Checks content/ and builds every chunk of the catalog. */
-import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
+import { mkdirSync } from 'node:fs';
 import path from 'node:path';
+import writeFileAtomic from 'write-file-atomic';
 import {
   CATALOG_SCHEMA_VERSION,
   catalogManifestSchema,
@@ -65,12 +66,10 @@ export function buildCatalog(source: ContentSource): SerializedCatalog {
   );
 }
 
-/** Writes the file that index.js imports. The rename keeps a running bundler from reading half of it. */
+/** Writes the file that index.js imports. The write is atomic, because a bundler may be reading it. */
 export function writeBundledCatalog(): SerializedCatalog {
   const catalog = buildCatalog(createContentSource(CONTENT_DIRECTORY));
-  const temporaryPath = `${BUNDLED_CATALOG_PATH}.${process.pid}`;
   mkdirSync(path.dirname(BUNDLED_CATALOG_PATH), { recursive: true });
-  writeFileSync(temporaryPath, JSON.stringify(catalog));
-  renameSync(temporaryPath, BUNDLED_CATALOG_PATH);
+  writeFileAtomic.sync(BUNDLED_CATALOG_PATH, JSON.stringify(catalog));
   return catalog;
 }

@@ -1,4 +1,4 @@
-/** An Identifier that returns the scripted result of its current scenario. */
+/** An Identifier that returns the predefined result of its current scenario. */
 import { once } from 'node:events';
 import {
   IDENTIFY_MODES,

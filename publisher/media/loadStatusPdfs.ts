@@ -26,6 +26,9 @@ interface StatusPdf extends Pick<MediaAsset, 'render'> {
   contentHash: string;
 }
 
+/** Exceeds every row, column and length of the cell grid. */
+const RUN_FIELD_RADIX = 1000;
+
 /** Drawings are shared by many species, so each is hashed once. */
 function hashValues(
   valuesByKey: ReadonlyMap<string, unknown>,
@@ -39,7 +42,8 @@ function hashValues(
 function hashCells(runs: readonly CellRun[]): string {
   const packedRuns = new Uint32Array(runs.length);
   runs.forEach(({ row, column, length }, index) => {
-    packedRuns[index] = (row * 1000 + column) * 1000 + length;
+    packedRuns[index] =
+      (row * RUN_FIELD_RADIX + column) * RUN_FIELD_RADIX + length;
   });
   return calculateContentHash(Buffer.from(packedRuns.buffer));
 }

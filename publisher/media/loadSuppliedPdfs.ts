@@ -1,15 +1,15 @@
 /** Loads content/status-pdfs/<species id>.pdf, each of which replaces that species' generated sheet. */
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { assertNoIssues, type ContentIssue } from '../content/ContentError';
-import type { ContentSource } from '../content/contentSource';
-import { listFileKeys } from '../drawings/drawingFiles';
-import { loadSpecies, SPECIES_FILE_NAME } from '../species/loadSpecies';
 import {
   isCompletePdf,
   PDF_TRAILER_LENGTH,
   SIGNATURE_LENGTH,
 } from '../../src/domain/media/fileSignatures';
+import { assertNoIssues, type ContentIssue } from '../content/ContentError';
+import type { ContentSource } from '../content/contentSource';
+import { listFileKeys } from '../drawings/drawingFiles';
+import { loadSpecies, SPECIES_FILE_NAME } from '../species/loadSpecies';
 
 const SUBDIRECTORY = 'status-pdfs';
 

@@ -8,7 +8,7 @@ export interface MediaAsset {
   render(): Promise<Buffer>;
 }
 
-/** Hexadecimal digits. A hash only has to tell apart the versions of one name. */
+/** Hexadecimal digits. A hash only has to distinguish the versions of one name. */
 const CONTENT_HASH_LENGTH = 10;
 
 /** Hashes a Buffer's bytes, or the JSON of any other value. */

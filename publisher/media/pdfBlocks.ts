@@ -1,4 +1,4 @@
-/** Blocks that know their height before they are drawn, so a page can share out its free space. */
+/** Layout blocks that are measured before they are drawn, so a page can distribute its free space. */
 import { max, sum } from 'd3-array';
 import type { PdfDocument } from './renderPdf';
 

@@ -18,13 +18,9 @@ export type PdfErrorCode =
   | 'storage'
   | 'corrupt';
 
+/** `downloadedFraction` is null while the cache is being read. */
 type PdfState =
-  | {
-      status: 'loading';
-      /** Null while the cache is being read. */ downloadedFraction:
-        | number
-        | null;
-    }
+  | { status: 'loading'; downloadedFraction: number | null }
   | { status: 'ready'; pdf: CachedPdf }
   | { status: 'failed'; errorCode: PdfErrorCode };
 

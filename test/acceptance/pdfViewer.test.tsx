@@ -34,7 +34,7 @@ function findDocument() {
   return screen.findByLabelText('PDF document');
 }
 
-async function savePdfAndQuit() {
+async function savePdfAndUnmountApp() {
   await renderViewer();
   await findDocument();
   screen.unmount();
@@ -69,7 +69,7 @@ describe('the PDF viewer', () => {
   });
 
   it('opens the saved copy offline after a restart', async () => {
-    await savePdfAndQuit();
+    await savePdfAndUnmountApp();
     device.network.emitValue(false);
     await renderViewer();
     expect(await findDocument()).toBeOnTheScreen();
@@ -136,7 +136,7 @@ describe('the PDF viewer', () => {
 });
 
 describe('after a catalog update changes a saved PDF', () => {
-  beforeEach(savePdfAndQuit);
+  beforeEach(savePdfAndUnmountApp);
 
   it('opens the earlier version offline', async () => {
     device.network.emitValue(false);

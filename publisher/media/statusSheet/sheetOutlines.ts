@@ -5,7 +5,7 @@ import { buildWorldOutline } from '../../ranges/buildWorldOutline';
 
 interface SheetOutlines {
   world: MultiPolygon;
-  /** Without the small islands, which would be specks at the locator's scale. */
+  /** Without the small islands, which would be illegible at the locator's scale. */
   locator: MultiPolygon;
 }
 

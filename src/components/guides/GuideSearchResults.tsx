@@ -1,12 +1,12 @@
 /** The guides of every section that match a query, each with its matching sentence. */
-import { memo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { GUIDE_SECTION_LABELS } from '../../domain/guides/guideLabels';
 import { formatMeasurementTokens } from '../../domain/guides/measurementTokens';
 import { searchGuides } from '../../domain/guides/searchGuides';
 import { formatCount } from '../../domain/units/formatNumber';
+import { useDeferredRows } from '../../hooks/useDeferredRows';
 import { useGuideSearchEntries } from '../../hooks/useGuideQueries';
 import { useSetting } from '../../hooks/useSettings';
-import type { GuideSearchResult } from '../../types/guide';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import EmptyState from '../common/EmptyState';
@@ -18,14 +18,22 @@ interface GuideSearchResultsProps {
   onChangeQuery: (query: string) => void;
 }
 
+const VISIBLE_RESULT_COUNT = 6;
+
 function GuideSearchResults({
   query,
   onChangeQuery,
 }: GuideSearchResultsProps): ReactElement {
   const entriesQuery = useGuideSearchEntries();
   const unitSystem = useSetting('unitSystem');
+  const entries = entriesQuery.data;
+  const results = useMemo(
+    () => searchGuides(entries ?? [], query),
+    [entries, query],
+  );
+  const renderedResults = useDeferredRows(results, VISIBLE_RESULT_COUNT, query);
 
-  function renderResults(results: GuideSearchResult[]): ReactElement {
+  function renderResults(): ReactElement {
     if (results.length === 0) {
       return (
         <EmptyState
@@ -42,7 +50,7 @@ function GuideSearchResults({
         <AppText variant="detail" color="secondaryText" aria-live="polite">
           {formatCount(results.length, 'guide')}
         </AppText>
-        {results.map(({ guide, excerpt }) => (
+        {renderedResults.map(({ guide, excerpt }) => (
           <GuideCard
             key={guide.id}
             guide={guide}
@@ -54,11 +62,7 @@ function GuideSearchResults({
     );
   }
 
-  return (
-    <QueryBoundary query={entriesQuery}>
-      {entries => renderResults(searchGuides(entries, query))}
-    </QueryBoundary>
-  );
+  return <QueryBoundary query={entriesQuery}>{renderResults}</QueryBoundary>;
 }
 
 export default memo(GuideSearchResults);

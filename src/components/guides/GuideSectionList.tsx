@@ -6,6 +6,7 @@ import {
 } from '../../domain/guides/guideLists';
 import { useGuideIndex } from '../../hooks/useGuideQueries';
 import type { GuideSection, GuideSummary } from '../../types/guide';
+import DeferredContent from '../common/DeferredContent';
 import QueryBoundary from '../common/QueryBoundary';
 import Section from '../common/Section';
 import BeginnerStepsPanel from './BeginnerStepsPanel';
@@ -35,7 +36,7 @@ function GuideSectionList({ section }: GuideSectionListProps): ReactElement {
           )}
           {groupGuidesByTopic(index, section).map(([topic, guides]) => (
             <Section key={topic} title={topic}>
-              {guides.map(renderCard)}
+              <DeferredContent>{guides.map(renderCard)}</DeferredContent>
             </Section>
           ))}
         </>

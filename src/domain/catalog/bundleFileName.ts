@@ -9,9 +9,8 @@ export function formatBundleFileName({
   downloadedAt,
   sha256,
 }: CatalogMeta): string {
-  return `${schemaVersion}-${version}-${Date.parse(
-    downloadedAt,
-  )}-${sha256}.txt`;
+  const downloadedAtMs = Date.parse(downloadedAt);
+  return `${schemaVersion}-${version}-${downloadedAtMs}-${sha256}.txt`;
 }
 
 /** Returns null for any other file name. */

@@ -26,7 +26,7 @@ export interface Graticule {
 const STEPS_DEGREES = [1, 2, 5, 10, 15, 30, 45, 60];
 const MAX_STEP_DEGREES = 90;
 const MIN_LINE_SPACING = 56;
-/** A line closer than this to an edge has no room for its label. */
+/** A line closer than this to an edge has no space for its label. */
 const EDGE_MARGIN = 30;
 
 function listLineDegrees(

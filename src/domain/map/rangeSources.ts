@@ -3,7 +3,6 @@ import type { SourceId } from '../../types/speciesProfile';
 import { SOURCE_LABELS } from '../species/sources';
 
 export function formatRangeSources(sources: readonly SourceId[]): string {
-  return `Range: ${sources
-    .map(sourceId => SOURCE_LABELS[sourceId])
-    .join('; ')}.`;
+  const labels = sources.map(sourceId => SOURCE_LABELS[sourceId]);
+  return `Range: ${labels.join('; ')}.`;
 }

@@ -16,10 +16,8 @@ const QUALITY_RANKS = new Map([
 const DEFAULT_QUALITY_RANK = 2;
 
 export function buildRecordingsQuery(soundQuery: string): string {
-  return `sp:"${soundQuery.replaceAll(
-    '"',
-    '',
-  )}" len:${MIN_DURATION_SECONDS}-${MAX_DURATION_SECONDS}`;
+  const unquotedName = soundQuery.replaceAll('"', '');
+  return `sp:"${unquotedName}" len:${MIN_DURATION_SECONDS}-${MAX_DURATION_SECONDS}`;
 }
 
 /** Ranks by grade, then MP3 (the smallest download), then length. Different sound types come first. */

@@ -28,14 +28,17 @@ it('renders no remote image', async () => {
   expect(JSON.stringify(screen.toJSON())).not.toContain('images.test');
 });
 
-it.each(['http://site.test', 'tel:5550100'])(
-  'renders a link to %s as plain text',
-  async href => {
-    await renderMarkdown(`See [this](${href}).`);
+describe.each(['http://site.test', 'tel:5550100'])('a link to %s', href => {
+  beforeEach(() => renderMarkdown(`See [this](${href}).`));
+
+  it('keeps its text', () => {
     expect(screen.getByText('See this.')).toBeOnTheScreen();
+  });
+
+  it('has no link role', () => {
     expect(screen.queryAllByRole('link').length).toBe(0);
-  },
-);
+  });
+});
 
 it('numbers an ordered list from its first number', async () => {
   await renderMarkdown('3. Third\n4. Fourth');

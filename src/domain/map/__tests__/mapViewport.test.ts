@@ -89,13 +89,13 @@ describe('findNearestMarker', () => {
     { id: 'east', coordinates: { lon: -179.5, lat: 0 } },
   ];
 
-  it('picks the nearer of two markers within reach', () => {
+  it('returns the nearer of two markers within maxDistance', () => {
     expect(
       findNearestMarker(markers, { x: 203, y: 150 }, PACIFIC_VIEWPORT, 22).id,
     ).toBe('east');
   });
 
-  it('picks none beyond maxDistance', () => {
+  it('returns undefined beyond maxDistance', () => {
     expect(
       findNearestMarker(markers, { x: 240, y: 150 }, PACIFIC_VIEWPORT, 22),
     ).toBeUndefined();
