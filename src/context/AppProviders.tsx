@@ -1,5 +1,9 @@
 /** Composes the providers that every screen relies on. */
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import {
+  notifyManager,
+  QueryClient,
+  QueryClientProvider,
+} from '@tanstack/react-query';
 import {
   useEffect,
   useMemo,
@@ -21,6 +25,9 @@ export interface AppDependencies extends Dependencies {
 interface AppProvidersProps extends AppDependencies {
   children: ReactNode;
 }
+
+// The default is one timer per query, which commits each list row's picture separately.
+notifyManager.setScheduler(queueMicrotask);
 
 /** The catalog reader has its own bounded cache, and every retry is the user's choice. */
 function createQueryClient(): QueryClient {

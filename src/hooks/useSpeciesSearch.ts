@@ -5,14 +5,11 @@ import { loadSpeciesSearchIndex } from '../services/searchService';
 import { loadSpeciesIndex } from '../services/speciesService';
 import type { SpeciesSummary } from '../types/species';
 import { useCatalogQuery } from './useCatalogQuery';
-import { useSpeciesIndex } from './useSpeciesIndex';
 
 export function useSpeciesSearch(
   query: string,
   enabled: boolean = true,
 ): readonly SpeciesSummary[] | undefined {
-  const isIndexLoaded = useSpeciesIndex(enabled).isSuccess;
-  // Loading the two chunks in separate tasks keeps the JavaScript thread responsive.
   // The search index refers to list positions, so both must come from the same catalog.
   const { data } = useCatalogQuery(
     ['speciesSearchIndex'],
@@ -20,7 +17,7 @@ export function useSpeciesSearch(
       species: (await loadSpeciesIndex(catalog)).species,
       searchIndex: await loadSpeciesSearchIndex(catalog),
     }),
-    { enabled: isIndexLoaded },
+    { enabled },
   );
   return useMemo(
     () => data && searchRecords(data.species, data.searchIndex, query),

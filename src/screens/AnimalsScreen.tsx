@@ -35,7 +35,8 @@ export default function AnimalsScreen({
   const isNearbyOnly = isNearbyRequested && location !== null;
   const deferredQuery = useDeferredValue(query);
   const deferredFilters = useDeferredValue(filters);
-  const list = useAnimalList(deferredQuery, deferredFilters, isNearbyOnly);
+  const isListNearbyOnly = useDeferredValue(isNearbyOnly);
+  const list = useAnimalList(deferredQuery, deferredFilters, isListNearbyOnly);
   const filterCount = countActiveFilters(filters);
 
   function handleNearbyPress(): void {
@@ -91,7 +92,7 @@ export default function AnimalsScreen({
           scrollResetKey={JSON.stringify([
             deferredQuery,
             deferredFilters,
-            isNearbyOnly,
+            isListNearbyOnly,
           ])}
           onClearFilters={handleClearFilters}
         />

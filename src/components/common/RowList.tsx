@@ -3,22 +3,21 @@ import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import {
   FlatList,
   StyleSheet,
+  useWindowDimensions,
   View,
   type FlatListProps,
   type ListRenderItem,
 } from 'react-native';
+import { useDeferredRows } from '../../hooks/useDeferredRows';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { CONTENT_COLUMN, SPACING } from '../../theme/metrics';
 
 interface RowListProps<Item>
   extends Pick<
     FlatListProps<Item>,
-    | 'data'
-    | 'keyExtractor'
-    | 'ListEmptyComponent'
-    | 'ListFooterComponent'
-    | 'onEndReached'
+    'keyExtractor' | 'ListEmptyComponent' | 'ListFooterComponent'
   > {
+  data: readonly Item[];
   /** Must be a stable reference, or every row renders again. */
   renderRow: (item: Item) => ReactElement;
   rowHeight: number;
@@ -27,8 +26,10 @@ interface RowListProps<Item>
 }
 
 const ROW_GAP = SPACING.sm;
+const NAVIGATION_BARS_HEIGHT = 100;
 
 export default function RowList<Item>({
+  data,
   renderRow,
   rowHeight,
   scrollResetKey,
@@ -36,6 +37,10 @@ export default function RowList<Item>({
 }: RowListProps<Item>): ReactElement {
   const isLargeText = useIsLargeText();
   const cellHeight = rowHeight + ROW_GAP;
+  const visibleCount = Math.ceil(
+    (useWindowDimensions().height - NAVIGATION_BARS_HEIGHT) / cellHeight,
+  );
+  const rows = useDeferredRows(data, visibleCount, scrollResetKey);
   const listRef = useRef<FlatList<Item>>(null);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -62,9 +67,10 @@ export default function RowList<Item>({
     <FlatList
       {...listProps}
       ref={listRef}
+      data={rows}
       renderItem={renderItem}
       getItemLayout={isLargeText ? undefined : getItemLayout}
-      initialNumToRender={8}
+      initialNumToRender={visibleCount}
       windowSize={9}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -1,5 +1,5 @@
 /** The entry's date, time and UTC offset. */
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useDevice } from '../../../context/DependencyContext';
 import {
@@ -18,7 +18,7 @@ import Chip from '../../common/Chip';
 import ChipGroup from '../../common/ChipGroup';
 import FieldError from '../../common/FieldError';
 
-export default function ObservedAtField(): ReactElement {
+function ObservedAtField(): ReactElement {
   const { DateTimePicker } = useDevice();
   const { field, fieldState } = useController<JournalFormValues, 'observedAt'>({
     name: 'observedAt',
@@ -91,3 +91,5 @@ export default function ObservedAtField(): ReactElement {
     </>
   );
 }
+
+export default memo(ObservedAtField);

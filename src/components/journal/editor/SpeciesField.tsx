@@ -1,5 +1,5 @@
 /** The entry's species, which opens the species picker. */
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import type { EntrySpecies, JournalFormValues } from '../../../types/journal';
 import LinkCard from '../../common/LinkCard';
@@ -7,7 +7,7 @@ import EntryThumbnail from '../EntryThumbnail';
 import FieldError from '../../common/FieldError';
 import SpeciesPicker from './SpeciesPicker';
 
-export default function SpeciesField(): ReactElement {
+function SpeciesField(): ReactElement {
   const { field, fieldState } = useController<JournalFormValues, 'species'>({
     name: 'species',
   });
@@ -37,3 +37,5 @@ export default function SpeciesField(): ReactElement {
     </>
   );
 }
+
+export default memo(SpeciesField);

@@ -1,5 +1,5 @@
 /** The optional footprint and trail fields. */
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   FOOT_LABELS,
@@ -13,7 +13,7 @@ import LengthField from './LengthField';
 import OptionField from './OptionField';
 import StrideDiagram from './StrideDiagram';
 
-export default function TrackFields(): ReactElement {
+function TrackFields(): ReactElement {
   const isLargeText = useIsLargeText();
   const sizeFieldStyle = !isLargeText && styles.column;
   return (
@@ -50,6 +50,8 @@ export default function TrackFields(): ReactElement {
     </>
   );
 }
+
+export default memo(TrackFields);
 
 const styles = StyleSheet.create({
   sizeFields: { gap: SPACING.cardGap },
