@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import { FakeIdentifier } from '../../dev/server/FakeIdentifier';
+import { createGeotaggedPhotoFile } from '../factories/geotaggedPhoto';
 import { expect, test } from './support/fixtures';
 
 test.describe('acceptance check 4: scanning a footprint with the camera', () => {
@@ -82,15 +83,6 @@ test.describe('uploading a 4000 x 3000 photo with EXIF orientation 6 and a GPS t
   let uploadedMetadata;
 
   test.beforeEach(async ({ app, server }) => {
-    const buffer = await sharp({
-      create: { width: 4000, height: 3000, channels: 3, background: 'tan' },
-    })
-      .withMetadata({ orientation: 6 })
-      .withExifMerge({
-        IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '40/1 22/1 0/1' },
-      })
-      .jpeg()
-      .toBuffer();
     const { realIdentifier } = server.identifier;
     server.identifier.scenario = 'real';
     server.identifier.realIdentifier = Object.assign(new FakeIdentifier(), {
@@ -100,11 +92,10 @@ test.describe('uploading a 4000 x 3000 photo with EXIF orientation 6 and a GPS t
       },
     });
     await app.launchApp('/identify');
-    await app.chooseFiles('Photo from gallery', {
-      name: 'photo.jpg',
-      mimeType: 'image/jpeg',
-      buffer,
-    });
+    await app.chooseFiles(
+      'Photo from gallery',
+      await createGeotaggedPhotoFile(4000, 3000),
+    );
     await app.pressButton('Animal');
     await app.getButton('Adjust the frame').waitFor();
     server.identifier.realIdentifier = realIdentifier;
