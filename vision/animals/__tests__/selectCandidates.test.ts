@@ -10,8 +10,8 @@ const taxonomy = createTestTaxonomy();
 const UNCERTAIN_CANIS = {
   Canidae: 0.9,
   Canis: 0.8,
-  'Canis lupus': 0.3,
-  'Canis latrans': 0.2,
+  'Canis lupus': 0.12,
+  'Canis latrans': 0.1,
 };
 
 function selectFromConfidences(confidences) {
@@ -55,7 +55,7 @@ it('names the genus when no species stands out', () => {
 
 it('names the family when no genus stands out', () => {
   assert.deepEqual(
-    listSelections({ Canidae: 0.9, Canis: 0.3, 'Vulpes vulpes': 0.2 }),
+    listSelections({ Canidae: 0.9, Canis: 0.12, 'Vulpes vulpes': 0.1 }),
     [['Canidae', 0.9]],
   );
 });
