@@ -2,10 +2,16 @@
 import type { AppPage } from './support/AppPage';
 import { expect, test } from './support/fixtures';
 
+/** Waits for the banner, because it shifts the layout and a click during the shift is lost. */
+async function disconnectNetwork(app: AppPage) {
+  await app.page.context().setOffline(true);
+  await app.getVisibleText(/^Offline\./).waitFor();
+}
+
 test.describe('guides offline', () => {
-  test.beforeEach(async ({ app, page }) => {
+  test.beforeEach(async ({ app }) => {
     await app.launchApp('/guides');
-    await page.context().setOffline(true);
+    await disconnectNetwork(app);
   });
 
   test('shows the text of an article', async ({ app }) => {
@@ -62,7 +68,7 @@ test.describe('pocket guide PDF', () => {
   }) => {
     await downloadPdf(app);
     await page.goto('/guides', { waitUntil: 'networkidle' });
-    await page.context().setOffline(true);
+    await disconnectNetwork(app);
     await openPocketGuide(app);
     await app.pressButton('Open PDF');
     await expect(getFirstPdfPage(app)).toBeVisible();
@@ -75,11 +81,8 @@ test.describe('pocket guide PDF', () => {
     await expect(app.getButton(/^African predators.*PDF saved$/)).toBeVisible();
   });
 
-  test('needs a connection before the first download', async ({
-    app,
-    page,
-  }) => {
-    await page.context().setOffline(true);
+  test('needs a connection before the first download', async ({ app }) => {
+    await disconnectNetwork(app);
     await app.pressButton('Download PDF');
     await expect(app.getVisibleText('Needs connection')).toBeVisible();
   });
