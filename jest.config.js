@@ -45,6 +45,7 @@ const PLATFORM_TESTS = [
 
 module.exports = {
   testTimeout: 60000,
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createProject('ios', [...PLATFORM_TESTS, '<rootDir>/src/**/*.test.ts?(x)']),
     createProject('android', PLATFORM_TESTS),
