@@ -20,6 +20,7 @@ import type { MapContent } from '../../types/deviceViews';
 import type { DrawingPoint } from '../../types/drawing';
 import GeographyLayer from './GeographyLayer';
 import MapButton from './MapButton';
+import MarkerLabelLayer from './MarkerLabelLayer';
 import MarkerLayer from './MarkerLayer';
 
 /** The camera starts at `content.bounds`; a new `key` resets it. */
@@ -87,6 +88,7 @@ export default function OutlineMap({
                   colors={colors}
                   content={content}
                 />
+                <MarkerLabelLayer viewport={viewport} markers={markers} />
               </Svg>
             </View>
           </Animated.View>

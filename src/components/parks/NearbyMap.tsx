@@ -3,7 +3,10 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { calculateNearbyBounds } from '../../domain/parks/nearbyBounds';
 import { findNearbyParks } from '../../domain/parks/nearbyParks';
-import { formatParkDistance } from '../../domain/parks/parkLabels';
+import {
+  formatParkDistance,
+  formatShortParkName,
+} from '../../domain/parks/parkLabels';
 import { formatCount } from '../../domain/units/formatNumber';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSelectedLocation } from '../../hooks/useSelectedLocation';
@@ -43,10 +46,10 @@ export default function NearbyMap({
   );
   const markers = useMemo(
     () =>
-      nearbyParks.map(({ park: { id, name, lat, lon } }) => ({
-        id,
-        label: name,
-        coordinates: { lat, lon },
+      nearbyParks.map(({ park }) => ({
+        id: park.id,
+        label: formatShortParkName(park),
+        coordinates: { lat: park.lat, lon: park.lon },
       })),
     [nearbyParks],
   );

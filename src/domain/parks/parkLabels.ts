@@ -31,6 +31,14 @@ export function formatParkRegion({ country, continent }: ParkSummary): string {
     : `${country} · ${continentLabel}`;
 }
 
+const DESIGNATION_PATTERN =
+  / (National|Provincial|Nature|Natural|Game|Wildlife|Private) .*(Park|Reserve|Preserve|Refuge|Area|Monument|Sanctuary)$/;
+
+/** "Kruger" for "Kruger National Park". */
+export function formatShortParkName({ name }: ParkSummary): string {
+  return name.replace(DESIGNATION_PATTERN, '');
+}
+
 export function formatParkDistance(
   { park, distanceKm }: NearbyPark,
   unitSystem: UnitSystem,
