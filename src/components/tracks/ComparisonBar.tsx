@@ -2,7 +2,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { SPACING } from '../../theme/metrics';
+import { RADII, SPACING } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/useTheme';
 import type { SpeciesSummary } from '../../types/species';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
@@ -22,6 +23,7 @@ export default function ComparisonBar({
   onShowMatches,
   onCompare,
 }: ComparisonBarProps): ReactElement {
+  const styles = useStyles();
   const isLargeText = useIsLargeText();
   const names = species.map(({ commonName }) => commonName).join(', ');
   return (
@@ -42,6 +44,8 @@ export default function ComparisonBar({
       {isLargeText ? (
         <IconButton
           icon="compare-horizontal"
+          color="onPrimary"
+          style={styles.iconButton}
           label="Compare"
           onPress={onCompare}
         />
@@ -52,7 +56,10 @@ export default function ComparisonBar({
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.cardGap },
-  summary: { flex: 1, justifyContent: 'center' },
-});
+const useStyles = createThemedStyles(({ colors }) =>
+  StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.cardGap },
+    summary: { flex: 1, justifyContent: 'center' },
+    iconButton: { borderRadius: RADII.medium, backgroundColor: colors.primary },
+  }),
+);
