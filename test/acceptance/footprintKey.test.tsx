@@ -54,7 +54,7 @@ describe('footprint key to journal, through Compare and the species page', () =>
     await pressControl('radio', /^Trot/);
     await pressButton('Compare');
     await pressButton('Coyote, Open its page');
-    await screen.findByRole('button', { name: 'Journal' });
+    await screen.findByRole('heading', { name: 'About' });
     await pressButton('Save to journal');
   }
 

@@ -1,4 +1,5 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { createLocalTimestamp } from '../../src/domain/time/timestamps';
 import {
   createTestEntry,
   createTestEntryWithPhotos,

@@ -95,9 +95,9 @@ test.describe('field case: 320 points wide with text at 200%', () => {
     await expectReachable(app.getButton('Save'));
   });
 
-  test('keeps Retry reachable', async ({ app, context }) => {
+  test('keeps Retry reachable', async ({ app }) => {
     await app.launchApp('/species/vulpes-vulpes', LARGE_TEXT);
-    await context.setOffline(true);
+    await app.disconnectNetwork();
     await app.pressButton('Status PDF');
     await expectReachable(app.getButton('Retry'));
   });

@@ -3,15 +3,10 @@ import type { AppPage } from './support/AppPage';
 import { expect, test } from './support/fixtures';
 
 /** Waits for the banner, because it shifts the layout and a click during the shift is lost. */
-async function disconnectNetwork(app: AppPage) {
-  await app.page.context().setOffline(true);
-  await app.getVisibleText(/^Offline\./).waitFor();
-}
-
 test.describe('guides offline', () => {
   test.beforeEach(async ({ app }) => {
     await app.launchApp('/guides');
-    await disconnectNetwork(app);
+    await app.disconnectNetwork();
   });
 
   test('shows the text of an article', async ({ app }) => {
@@ -68,7 +63,7 @@ test.describe('pocket guide PDF', () => {
   }) => {
     await downloadPdf(app);
     await page.goto('/guides', { waitUntil: 'networkidle' });
-    await disconnectNetwork(app);
+    await app.disconnectNetwork();
     await openPocketGuide(app);
     await app.pressButton('Open PDF');
     await expect(getFirstPdfPage(app)).toBeVisible();
@@ -82,7 +77,7 @@ test.describe('pocket guide PDF', () => {
   });
 
   test('needs a connection before the first download', async ({ app }) => {
-    await disconnectNetwork(app);
+    await app.disconnectNetwork();
     await app.pressButton('Download PDF');
     await expect(app.getVisibleText('Needs connection')).toBeVisible();
   });

@@ -10,7 +10,7 @@ test.describe('acceptance check 1: fresh install in airplane mode', () => {
   test.beforeEach(async ({ app, page }) => {
     await page.goto('/');
     await app.getButton('Start exploring').waitFor();
-    await page.context().setOffline(true);
+    await app.disconnectNetwork();
     await app.pressButton('Start exploring');
   });
 
@@ -86,7 +86,7 @@ test.describe('status PDF', () => {
     await app.pressButton('Status PDF');
     await getFirstPdfPage(page).waitFor();
     await page.goto('/species/vulpes-vulpes', { waitUntil: 'networkidle' });
-    await page.context().setOffline(true);
+    await app.disconnectNetwork();
     await app.pressButton('Status PDF');
     await expect(getFirstPdfPage(page)).toBeVisible();
   });

@@ -19,7 +19,7 @@ async function measureWithCamera(
 ) {
   const ruler = new RulerPage(app);
   await ruler.launchWithScene(scene, options);
-  await app.page.context().setOffline(true);
+  await app.disconnectNetwork();
   await ruler.capturePhoto();
   await ruler.chooseReference(scene.reference.name);
   await ruler.setMarks(listScenePixels(scene));

@@ -56,9 +56,9 @@ test.describe('acceptance check 5: camera permission denied', () => {
 });
 
 test.describe('acceptance check 6: gallery photo while offline', () => {
-  test.beforeEach(async ({ app, context }) => {
+  test.beforeEach(async ({ app }) => {
     await app.launchApp('/identify');
-    await context.setOffline(true);
+    await app.disconnectNetwork();
   });
 
   test('suggests Quick identify', async ({ app }) => {

@@ -13,7 +13,7 @@ const BOZEMAN = {
 
 async function launchAppOffline(app: AppPage, path: string) {
   await app.launchApp(path, { settings: { selectedLocation: BOZEMAN } });
-  await app.page.context().setOffline(true);
+  await app.disconnectNetwork();
 }
 
 async function readMatchCount(app: AppPage) {

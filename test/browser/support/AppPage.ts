@@ -69,6 +69,12 @@ export class AppPage {
     );
   }
 
+  /** Waits for the offline banner, which shifts the layout. */
+  async disconnectNetwork(): Promise<void> {
+    await this.page.context().setOffline(true);
+    await this.getVisibleText(/^Offline\./).waitFor();
+  }
+
   getButton(name: string | RegExp): Locator {
     return this.page.getByRole('button', { name, exact: true });
   }
