@@ -1,5 +1,5 @@
-/** Finds the most animal-like part of a view from its class activation maps. */
-import type { LogitMaps } from '../pretrained/loadMobileNet';
+/** Calculates the crop around the peak of a view's class activation map. */
+import type { ActivationMap } from '../pretrained/loadMobileNet';
 import { calculateSum } from '../statistics/vectors';
 import type { ImageRegion } from '../types';
 
@@ -15,17 +15,12 @@ interface Cell {
   activation: number;
 }
 
-/** A cell's activation is its greatest logit. */
-function listCells({ columnCount, rowCount, values }: LogitMaps): Cell[] {
-  const cellCount = columnCount * rowCount;
-  return Array.from({ length: cellCount }, (_, cellIndex) => {
-    let activation = -Infinity;
-    for (let index = cellIndex; index < values.length; index += cellCount) {
-      activation = Math.max(activation, values[index]);
-    }
-    const row = Math.floor(cellIndex / columnCount);
-    return { column: cellIndex % columnCount, row, activation };
-  });
+function listCells({ columnCount, values }: ActivationMap): Cell[] {
+  return Array.from(values, (activation, cellIndex) => ({
+    column: cellIndex % columnCount,
+    row: Math.floor(cellIndex / columnCount),
+    activation,
+  }));
 }
 
 function calculateSquaredDistance(first: Cell, second: Cell): number {
@@ -83,14 +78,14 @@ function calculateCropStart(
   return Math.round(Math.min(Math.max(center - side / 2, 0), extent - side));
 }
 
-/** Returns a square inside `view`, the region of the photo that `logitMaps` covers. */
+/** Returns a square inside `view`, the region of the photo that `activationMap` covers. */
 export function locateAnimal(
-  logitMaps: LogitMaps,
+  activationMap: ActivationMap,
   view: ImageRegion,
 ): ImageRegion {
-  const cells = findPeakComponent(blurCells(listCells(logitMaps)));
-  const cellWidth = view.width / logitMaps.columnCount;
-  const cellHeight = view.height / logitMaps.rowCount;
+  const cells = findPeakComponent(blurCells(listCells(activationMap)));
+  const cellWidth = view.width / activationMap.columnCount;
+  const cellHeight = view.height / activationMap.rowCount;
   const area = cells.length * cellWidth * cellHeight;
   const side = Math.min(
     Math.ceil(CROP_MARGIN * Math.sqrt(area)),

@@ -56,8 +56,10 @@ export async function searchViews(
 ): Promise<View[]> {
   const { width, height } = image;
   const region = { left: 0, top: 0, width, height };
-  const cropView = (view: Pick<View, 'logitMaps' | 'region'>): Promise<View> =>
-    createView(network, image, locateAnimal(view.logitMaps, view.region));
+  const cropView = (
+    view: Pick<View, 'activationMap' | 'region'>,
+  ): Promise<View> =>
+    createView(network, image, locateAnimal(view.activationMap, view.region));
 
   const wholeView = await createView(network, image, region);
   const wideViews = [wholeView, await cropView(wholeView)];
@@ -70,7 +72,7 @@ export async function searchViews(
     calculateSearchSide(width, height),
     calculateSearchSide(height, width),
   );
-  const { logitMaps } = await network.runInference(searchInput);
-  const closeView = await cropView({ logitMaps, region });
+  const { activationMap } = await network.runInference(searchInput);
+  const closeView = await cropView({ activationMap, region });
   return [...wideViews, closeView, await cropView(closeView)];
 }

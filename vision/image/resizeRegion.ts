@@ -9,12 +9,13 @@ export async function resizeRegion(
   width: number,
   height: number,
 ): Promise<DecodedImage> {
-  const pixels = await sharp(image.pixels, {
+  const buffer = await sharp(image.pixels, {
     raw: { width: image.width, height: image.height, channels: 3 },
   })
     .extract(region)
     .resize(width, height, { fit: 'fill', kernel: 'cubic' })
     .raw()
     .toBuffer();
-  return { width, height, pixels };
+  // ONNX Runtime infers a tensor's type from a Uint8Array, but not from a Buffer.
+  return { width, height, pixels: new Uint8Array(buffer) };
 }

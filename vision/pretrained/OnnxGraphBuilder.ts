@@ -1,4 +1,4 @@
-/** Builds a float32 ONNX model in memory. */
+/** Builds an ONNX model with float32 constants and outputs in memory. */
 import { create, type MessageInitShape, toBinary } from '@bufbuild/protobuf';
 import {
   AttributeProto_AttributeType as AttributeType,
@@ -11,7 +11,8 @@ import {
 } from 'onnx-buf';
 
 const IR_VERSION = 9n;
-const OPSET_VERSION = 20n;
+/** The last version in which ReduceMax takes its axes as an attribute. */
+const OPSET_VERSION = 17n;
 
 type AttributeValue = number | number[] | string;
 
@@ -30,8 +31,9 @@ function createAttribute([name, value]: [
 /** Declares no shape, so that the model accepts inputs of any size. */
 function createValueInfo(
   name: string,
+  dataType: DataType,
 ): MessageInitShape<typeof ValueInfoProtoSchema> {
-  const value = { elemType: DataType.FLOAT };
+  const value = { elemType: dataType };
   return { name, type: { value: { case: 'tensorType', value } } };
 }
 
@@ -65,15 +67,19 @@ export class OnnxGraphBuilder {
     });
   }
 
-  serializeModel(inputs: string[], outputs: string[]): Uint8Array {
+  serializeModel(
+    input: string,
+    inputType: DataType,
+    outputs: string[],
+  ): Uint8Array {
     const model = create(ModelProtoSchema, {
       irVersion: IR_VERSION,
       opsetImport: [{ version: OPSET_VERSION }],
       graph: {
         node: this.nodes,
         initializer: this.constants,
-        input: inputs.map(createValueInfo),
-        output: outputs.map(createValueInfo),
+        input: [createValueInfo(input, inputType)],
+        output: outputs.map(name => createValueInfo(name, DataType.FLOAT)),
       },
     });
     return toBinary(ModelProtoSchema, model);

@@ -1,7 +1,10 @@
 /** Converts a quantized TensorFlow Lite MobileNetV2 to a float ONNX model that accepts any image size. */
+import { TensorProto_DataType as DataType } from 'onnx-buf';
 import { dequantizeTensor, getQuantizedRange } from './dequantize';
 import { OnnxGraphBuilder } from './OnnxGraphBuilder';
 import type { TfliteOperator, TfliteTensor } from './readTfliteModel';
+
+const PIXEL_MIDPOINT = 128;
 
 export const OPERATOR_CODES = {
   add: 0,
@@ -105,9 +108,22 @@ function addClip(
   graph.addNode('Clip', [input, ...bounds], output.name);
 }
 
+/** Converts NHWC bytes to NCHW floats from -1 to 1. */
+function addNormalization(
+  graph: OnnxGraphBuilder,
+  input: string,
+  output: string,
+): void {
+  const midpoint = graph.addConstant([PIXEL_MIDPOINT], []);
+  graph.addNode('Transpose', [input], 'bytePlanes', { perm: [0, 3, 1, 2] });
+  graph.addNode('Cast', ['bytePlanes'], 'floatPlanes', { to: DataType.FLOAT });
+  graph.addNode('Sub', ['floatPlanes', midpoint], 'centeredPlanes');
+  graph.addNode('Div', ['centeredPlanes', midpoint], output);
+}
+
 /**
- * The model's input is `image`. Its outputs are the pooled `embedding`, the `logits`, and `logitMaps`:
- * the logits of `mappedClasses` at each cell of the last feature map.
+ * The model's input is `pixels`, as NHWC bytes. Its outputs are the pooled `embedding`, the `logits`, and
+ * `activationMap`: the maximum logit of `mappedClasses` at each cell of the last feature map.
  */
 export function convertMobileNet(
   operators: TfliteOperator[],
@@ -117,7 +133,7 @@ export function convertMobileNet(
   const layers = operators.filter(({ code }) =>
     Object.values(OPERATOR_CODES).includes(code),
   );
-  graph.addNode('Identity', ['image'], layers[0].inputs[0].name);
+  addNormalization(graph, 'pixels', layers[0].inputs[0].name);
   for (const layer of layers.slice(0, -1)) {
     const inputs = layer.inputs.map(tensor => tensor.name);
     const unclipped = `${layer.output.name}Unclipped`;
@@ -139,5 +155,10 @@ export function convertMobileNet(
     featureMap,
     'logitMaps',
   );
-  return graph.serializeModel(['image'], ['embedding', 'logits', 'logitMaps']);
+  graph.addNode('ReduceMax', ['logitMaps'], 'activationMap', { axes: [1] });
+  return graph.serializeModel('pixels', DataType.UINT8, [
+    'embedding',
+    'logits',
+    'activationMap',
+  ]);
 }

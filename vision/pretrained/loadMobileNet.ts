@@ -13,33 +13,21 @@ export const INPUT_SIDE = 224;
 /** Input pixels per cell of the last feature map. */
 export const CELL_SIDE = 32;
 
-export interface LogitMaps {
+export interface ActivationMap {
   columnCount: number;
   rowCount: number;
-  /** One row-major map per class. */
+  /** The maximum logit of the mapped classes at each cell, in row-major order. */
   values: Float32Array;
 }
 
 export interface NetworkOutput {
   embedding: Float32Array;
   logits: Float32Array;
-  logitMaps: LogitMaps;
+  activationMap: ActivationMap;
 }
 
 export interface MobileNet {
   runInference(image: DecodedImage): Promise<NetworkOutput>;
-}
-
-function createInputTensor({ width, height, pixels }: DecodedImage): Tensor {
-  const area = width * height;
-  const values = new Float32Array(3 * area);
-  for (let channel = 0; channel < 3; channel++) {
-    for (let index = 0; index < area; index++) {
-      values[channel * area + index] =
-        (pixels[3 * index + channel] - 128) / 128;
-    }
-  }
-  return new Tensor(values, [1, 3, height, width]);
 }
 
 export async function loadMobileNet(
@@ -53,18 +41,18 @@ export async function loadMobileNet(
     convertMobileNet(readTfliteModel(bytes), mappedClasses),
   );
   return {
-    async runInference(image) {
-      const { embedding, logits, logitMaps } = await session.run({
-        image: createInputTensor(image),
+    async runInference({ width, height, pixels }) {
+      const { embedding, logits, activationMap } = await session.run({
+        pixels: new Tensor(pixels, [1, height, width, 3]),
       });
-      const [, , rowCount, columnCount] = logitMaps.dims;
+      const [, , rowCount, columnCount] = activationMap.dims;
       return {
         embedding: embedding.data as Float32Array,
         logits: logits.data as Float32Array,
-        logitMaps: {
+        activationMap: {
           rowCount,
           columnCount,
-          values: logitMaps.data as Float32Array,
+          values: activationMap.data as Float32Array,
         },
       };
     },

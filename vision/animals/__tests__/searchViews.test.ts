@@ -21,7 +21,7 @@ const fakeNetwork = {
     );
     const logits = new Float32Array(1001);
     logits[1] = Math.min((100 * calculateSum(values)) / values.length, 12);
-    return { logits, logitMaps: { columnCount, rowCount, values } };
+    return { logits, activationMap: { columnCount, rowCount, values } };
   },
 };
 

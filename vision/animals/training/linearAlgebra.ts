@@ -1,4 +1,5 @@
 /** The matrix operations of linear discriminant analysis. A matrix is an array of rows. */
+import { TensorProto_DataType as DataType } from 'onnx-buf';
 import { Tensor } from 'onnxruntime-node';
 import { createSession } from '../../createSession';
 import { OnnxGraphBuilder } from '../../pretrained/OnnxGraphBuilder';
@@ -14,7 +15,7 @@ export async function calculateGramMatrix(rows: Matrix): Promise<Matrix> {
   const graph = new OnnxGraphBuilder();
   graph.addNode('Gemm', ['rows', 'rows'], 'product', { transA: 1 });
   const session = await createSession(
-    graph.serializeModel(['rows'], ['product']),
+    graph.serializeModel('rows', DataType.FLOAT, ['product']),
   );
   const { product } = await session.run({
     rows: new Tensor(values, [rows.length, size]),

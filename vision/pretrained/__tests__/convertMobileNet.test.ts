@@ -10,7 +10,7 @@ import { readTfliteModel } from '../readTfliteModel';
 
 const { int8, int32, uint8 } = TENSOR_TYPES;
 
-/** A 3 x 3 depthwise kernel that doubles channel 0 and triples channel 1. */
+/** A 3 x 3 depthwise kernel that doubles the offset of channel 0 and triples that of channel 1. */
 const DEPTHWISE_KERNEL = new Int8Array(18);
 DEPTHWISE_KERNEL.set([4, 12], 8);
 
@@ -20,7 +20,7 @@ const TENSORS = [
     type: int8,
     shape: [1, 3, 3, 2],
     data: DEPTHWISE_KERNEL,
-    scales: [0.5, 0.25],
+    scales: [64, 32],
     axis: 3,
   },
   { type: int32, shape: [2], data: Int32Array.of(1, 0) },
@@ -101,35 +101,34 @@ function createTfliteFile() {
   return builder.asUint8Array();
 }
 
-/** Each channel is one row of two pixels. */
-async function runModel(firstChannel, secondChannel) {
+/** Each pixel has two channels, given as offsets from 128. */
+async function runModel(firstPixel, secondPixel) {
   const session = await createSession(
     convertMobileNet(readTfliteModel(createTfliteFile()), [1, 1]),
   );
-  return session.run({
-    image: new Tensor(
-      Float32Array.of(...firstChannel, ...secondChannel),
-      [1, 2, 1, 2],
-    ),
-  });
+  const bytes = Uint8Array.from(
+    [...firstPixel, ...secondPixel],
+    offset => 128 + offset,
+  );
+  return session.run({ pixels: new Tensor(bytes, [1, 1, 2, 2]) });
 }
 
 it('pools the features of weights with one scale per channel', async () => {
-  const { embedding } = await runModel([1, 3], [2, 4]);
+  const { embedding } = await runModel([1, 2], [3, 4]);
   assert.deepEqual([...embedding.data], [5, 9]);
 });
 
 it('classifies with weights that have a zero point', async () => {
-  const { logits } = await runModel([1, 3], [2, 4]);
+  const { logits } = await runModel([1, 2], [3, 4]);
   assert.deepEqual([...logits.data], [14, -4]);
 });
 
 it('maps the logits of the selected classes at each cell', async () => {
-  const { logitMaps } = await runModel([1, 3], [2, 4]);
-  assert.deepEqual([...logitMaps.data], [-3, -5]);
+  const { activationMap } = await runModel([1, 2], [3, 4]);
+  assert.deepEqual([...activationMap.data], [-3, -5]);
 });
 
 it('clips activations to their quantized range', async () => {
-  const { embedding } = await runModel([-9, -9], [900, 900]);
+  const { embedding } = await runModel([-9, 127], [-9, 127]);
   assert.deepEqual([...embedding.data], [0, 255]);
 });
