@@ -1,7 +1,6 @@
 /** Scores animal mode on labeled photos, through the decoder and classifier that the server uses. */
-import { readFile } from 'node:fs/promises';
 import type { Metric } from '../evaluation/metrics';
-import { decodeImage } from '../image/decodeImage';
+import { decodeImageFile } from '../image/decodeImageFile';
 import { assertModelFiles } from '../pretrained/modelFiles';
 import type { EvaluationOptions } from '../types';
 import { type AnimalOutcome, calculateAnimalMetrics } from './animalMetrics';
@@ -27,10 +26,7 @@ export async function evaluateAnimalModel(
   options.reportProgress(`Scoring ${photos.length} photos`);
   const outcomes: AnimalOutcome[] = [];
   for (const { filePath, lineage, metadata } of photos) {
-    const image = await decodeImage(
-      await readFile(filePath),
-      classifier.maxImageSide,
-    );
+    const image = await decodeImageFile(filePath, classifier.maxImageSide);
     outcomes.push({
       lineage,
       candidates: await classifier.classifyImage(image),

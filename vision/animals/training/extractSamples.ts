@@ -5,8 +5,9 @@ import path from 'node:path';
 import { deserialize, serialize } from 'node:v8';
 import { createRandom } from '../../statistics/random';
 import { decodeImage } from '../../image/decodeImage';
+import { decodeImageFile } from '../../image/decodeImageFile';
 import { calculateSha256 } from '../../pretrained/modelFiles';
-import type { TrainingOptions } from '../../types';
+import type { DecodedImage, TrainingOptions } from '../../types';
 import {
   type AnimalNetworks,
   extractFeatures,
@@ -32,12 +33,14 @@ export interface TrainingSample extends PhotoFeatures {
 
 async function extractCachedFeatures(
   networks: AnimalNetworks,
-  encodedImage: Uint8Array,
+  image: DecodedImage,
   cacheDirectory: string,
 ): Promise<PhotoFeatures> {
-  const cachePath = path.join(cacheDirectory, calculateSha256(encodedImage));
+  const cachePath = path.join(
+    cacheDirectory,
+    `${image.width}-${calculateSha256(image.pixels)}`,
+  );
   if (!existsSync(cachePath)) {
-    const image = await decodeImage(encodedImage, MAX_IMAGE_SIDE);
     const temporaryPath = `${cachePath}.${process.pid}`;
     await writeFile(
       temporaryPath,
@@ -72,13 +75,16 @@ export async function extractSamples(
         `Extracting features: ${index} of ${photos.length} photos`,
       );
     }
-    const original = await readFile(filePath);
-    const images: Uint8Array[] = [original];
+    const originalImage = await decodeImageFile(filePath, MAX_IMAGE_SIDE);
+    const images = [originalImage];
     if (random.sampleBoolean(DISTANT_COPY_PROBABILITY)) {
-      const background = await readFile(
-        random.sampleItem(backgrounds).filePath,
+      const backgroundPath = random.sampleItem(backgrounds).filePath;
+      const distantPhoto = await simulateDistantPhoto(
+        filePath,
+        backgroundPath,
+        random,
       );
-      images.push(await simulateDistantPhoto(original, background, random));
+      images.push(await decodeImage(distantPhoto, MAX_IMAGE_SIDE));
     }
     for (const image of images) {
       const features = await extractCachedFeatures(
@@ -91,7 +97,7 @@ export async function extractSamples(
         scientificName: lineage[0] ?? '',
         lineage,
         sceneGroup,
-        isSimulated: image !== original,
+        isSimulated: image !== originalImage,
       });
     }
   }
