@@ -1,5 +1,6 @@
 /** The production entry point: injects the model-backed Identifier and drains on SIGTERM. */
 import closeWithGrace from 'close-with-grace';
+import { runCommand } from '../vision/commands/runCommand';
 import { createVisionIdentifier } from '../vision/serving/createVisionIdentifier';
 import { buildApp } from './app';
 import { loadConfig } from './config';
@@ -10,7 +11,7 @@ async function startServer(): Promise<void> {
   const app = buildApp({ config, identifier });
   if (!identifier.modes.includes('animal')) {
     app.log.warn(
-      `animal mode is unavailable: MODEL_DIRECTORY (${config.modelDirectory}) lacks valid model files; run "npm run model" and restart`,
+      `animal mode is unavailable: MODEL_DIRECTORY must contain valid model files, received "${config.modelDirectory}"; run "npm run model" and restart`,
     );
   }
   closeWithGrace(
@@ -27,7 +28,4 @@ async function startServer(): Promise<void> {
   await app.listen({ host: config.host, port: config.port });
 }
 
-startServer().catch((error: Error) => {
-  console.error(error.message);
-  process.exit(1);
-});
+runCommand(startServer);

@@ -1,4 +1,4 @@
-/** Tests the production entry point, with the committed print model and without Google's files. */
+/** Tests the production entry point, with the committed footprint model and without Google's files. */
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { readdirSync, statSync } from 'node:fs';
@@ -57,7 +57,7 @@ describe("a server without Google's model files", () => {
     assert.deepEqual((await response.json()).modes, ['print']);
   });
 
-  it('returns candidates for a print', async () => {
+  it('returns candidates for a footprint', async () => {
     const candidates = await (await postImage(server, photo)).json();
     assert.deepEqual(Object.keys(candidates[0]).sort(), [
       'confidence',

@@ -7,7 +7,7 @@ import type { Taxon } from './taxonomy';
 /** Classes below this probability are ignored. */
 export const MIN_PROBABILITY = 0.001;
 
-/** Which taxon each class of a classifier names. */
+/** Maps a classifier's class indexes to taxa. */
 export interface ClassMapping {
   taxonByClass: ReadonlyMap<number, Taxon>;
   /** The mapped taxa and their ancestors. */

@@ -1,4 +1,4 @@
-/** A network with one hidden layer that turns the evidence for a taxon into the probability that it is right. */
+/** A network with one hidden layer that maps a taxon's evidence vector to the probability that it is correct. */
 import { calculateDotProduct } from '../statistics/vectors';
 
 export interface HiddenUnit {

@@ -1,4 +1,4 @@
-/** Shortlists taxa for a photo and summarizes, as the calibrator's input, what each classifier says of them. */
+/** Builds the calibrator's input vector for each classifier's top taxa and their ancestors. */
 import type { NetworkName } from '../pretrained/modelFiles';
 import { calculateDotProduct } from '../statistics/vectors';
 import type { HeadClass } from './animalModel';
@@ -12,8 +12,8 @@ import {
 } from './TaxonDistribution';
 import { getTaxon, isSpeciesName, type Taxon, type Taxonomy } from './taxonomy';
 
-const SHORTLIST_LENGTH_PER_CLASSIFIER = 3;
-/** Brings logits and logarithms to about the range of the probabilities beside them. */
+const TOP_TAXON_COUNT_PER_CLASSIFIER = 3;
+/** Scales logits and logarithms to about the range of a probability. */
 const LOGIT_SCALE = 0.2;
 
 export interface TaxonEvidence {
@@ -61,7 +61,7 @@ function mapHeadClasses(
   );
 }
 
-/** The larger a taxon's genus and family, the more likely a photo shows a relative that no classifier knows. */
+/** The larger a taxon's genus and family, the more likely a photo shows a related species with no class. */
 function summarizeTaxon(taxon: Taxon): number[] {
   const [, parent = taxon, family = parent] = taxon.lineage;
   return [
@@ -100,11 +100,11 @@ export function createEvidenceCollector(
   const birdMapping = mapNetworkClasses(taxonomy, 'bird');
   const insectMapping = mapNetworkClasses(taxonomy, 'insect');
 
-  /** Unlike a probability, these are low for an animal that resembles none of the training photos. */
+  /** Unlike a probability, these are low for an out-of-distribution embedding. */
   function summarizeTypicality(headScores: number[], taxon: Taxon): number[] {
     let scoreRatio = -1;
     let projection = 0;
-    let rivalProjection = 0;
+    let otherProjection = 0;
     for (const [classIndex, other] of headMapping.taxonByClass) {
       const { typicalScore } = head[classIndex];
       // Proportional to the whitened embedding's component along the class's direction.
@@ -117,13 +117,13 @@ export function createEvidenceCollector(
         );
         projection = Math.max(projection, classProjection);
       } else {
-        rivalProjection = Math.max(rivalProjection, classProjection);
+        otherProjection = Math.max(otherProjection, classProjection);
       }
     }
     return [
       scoreRatio,
       LOGIT_SCALE * projection,
-      Math.tanh(projection - rivalProjection),
+      Math.tanh(projection - otherProjection),
     ];
   }
 
@@ -135,9 +135,9 @@ export function createEvidenceCollector(
       bird: new TaxonDistribution(birdMapping, features.birdLogits ?? []),
       insect: new TaxonDistribution(insectMapping, features.insectLogits ?? []),
     };
-    const shortlist = Object.values(distributions)
+    const topTaxa = Object.values(distributions)
       .flatMap(({ entries }) =>
-        entries.slice(0, SHORTLIST_LENGTH_PER_CLASSIFIER),
+        entries.slice(0, TOP_TAXON_COUNT_PER_CLASSIFIER),
       )
       .flatMap(entry => entry.taxon.lineage);
     const photoEvidence = [
@@ -147,7 +147,7 @@ export function createEvidenceCollector(
       LOGIT_SCALE * calculateAnimalLogOdds(features.imagenetLogits),
       features.wholeViewShare,
     ];
-    return [...new Set(shortlist)].map(taxon => ({
+    return [...new Set(topTaxa)].map(taxon => ({
       taxon,
       evidence: Float32Array.of(
         ...photoEvidence,

@@ -1,4 +1,4 @@
-/** Runs Google's frozen networks on a photo. The result depends on nothing that we train. */
+/** Runs Google's frozen networks on a photo. The result is independent of the head and the calibrator. */
 import { loadMobileNet, type MobileNet } from '../pretrained/loadMobileNet';
 import type { NetworkName } from '../pretrained/modelFiles';
 import { calculateMeanVector, calculateSum } from '../statistics/vectors';
@@ -15,7 +15,8 @@ import { searchViews, type View } from './searchViews';
 export const FEATURE_VERSION = 1;
 /** The full size of an upload, so that the crop of a small animal keeps its detail. */
 export const MAX_IMAGE_SIDE = 1280;
-const SPECIALIST_VIEW_COUNT = 2;
+/** Number of views that the bird and insect networks classify. */
+const TOP_VIEW_COUNT = 2;
 
 export type AnimalNetworks = Record<NetworkName, MobileNet>;
 
@@ -41,19 +42,19 @@ export async function loadAnimalNetworks(
   };
 }
 
-async function runSpecialist(
+async function classifyTopViews(
   network: MobileNet,
   views: View[],
 ): Promise<Float32Array> {
-  const bestViews = views
+  const topViews = views
     .toSorted((first, second) => second.weight - first.weight)
-    .slice(0, SPECIALIST_VIEW_COUNT);
+    .slice(0, TOP_VIEW_COUNT);
   const outputs = await Promise.all(
-    bestViews.map(view => network.runInference(view.input)),
+    topViews.map(view => network.runInference(view.input)),
   );
   return calculateMeanVector(
     outputs.map(output => output.logits),
-    bestViews.map(view => view.weight),
+    topViews.map(view => view.weight),
   );
 }
 
@@ -74,10 +75,10 @@ export async function extractFeatures(
     ),
     imagenetLogits,
     birdLogits: isGroupPlausible(imagenetLogits, BIRD_CLASSES)
-      ? await runSpecialist(networks.bird, views)
+      ? await classifyTopViews(networks.bird, views)
       : null,
     insectLogits: isGroupPlausible(imagenetLogits, INSECT_CLASSES)
-      ? await runSpecialist(networks.insect, views)
+      ? await classifyTopViews(networks.insect, views)
       : null,
     wholeViewShare: weights[0] / calculateSum(weights),
   };

@@ -1,4 +1,4 @@
-/** Where the animals, birds and insects are among ImageNet's classes. Index 0 is "background". */
+/** The index ranges of ImageNet's animal, bird and insect classes. Index 0 is "background". */
 import type { ClassRange } from '../pretrained/convertMobileNet';
 import { calculateSoftmax } from '../statistics/softmax';
 import { calculateSum } from '../statistics/vectors';

@@ -13,10 +13,10 @@ import { selectCandidates } from './selectCandidates';
 
 export function convertEvidenceToCandidates(
   calibrator: Calibrator,
-  shortlist: readonly TaxonEvidence[],
+  taxonEvidence: readonly TaxonEvidence[],
 ): IdentifierCandidate[] {
   return selectCandidates(
-    shortlist.map(({ taxon, evidence }) => ({
+    taxonEvidence.map(({ taxon, evidence }) => ({
       taxon,
       confidence: calculateConfidence(calibrator, evidence),
     })),

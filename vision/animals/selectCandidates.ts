@@ -5,10 +5,10 @@ import {
 } from '../../src/types/identification';
 import { isSpeciesName, type Taxon } from './taxonomy';
 
-/** A group is named in place of its best member when the group is this likely and the member this unlikely. */
+/** A group at MIN_GROUP_CONFIDENCE or more is returned instead of a top member below MIN_MEMBER_CONFIDENCE. */
 const MIN_GROUP_CONFIDENCE = 0.75;
 const MIN_MEMBER_CONFIDENCE = 0.15;
-/** A member with less than this share of its group's confidence is never named. */
+/** A member with less than this share of its group's confidence is never returned. */
 const MIN_MEMBER_SHARE = 0.1;
 const MIN_CONFIDENCE = 0.03;
 

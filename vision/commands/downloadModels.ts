@@ -1,6 +1,7 @@
 /** `npm run model`: downloads Google's pretrained files into MODEL_DIRECTORY. */
 import { downloadModels } from '../pretrained/downloadModels';
-import { getModelDirectory, runCommand } from './runCommand';
+import { getModelDirectory } from '../pretrained/modelFiles';
+import { runCommand } from './runCommand';
 
 runCommand(() =>
   downloadModels({

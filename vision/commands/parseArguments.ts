@@ -7,8 +7,8 @@ import {
   identifyModeSchema,
 } from '../../src/types/identification';
 import { findNearestEntry } from '../dataset/labeledPhotos';
+import { getModelDirectory } from '../pretrained/modelFiles';
 import type { TrainingOptions } from '../types';
-import { getModelDirectory } from './runCommand';
 
 const USAGE = `Usage:
   npm run eval -- --mode print|animal PHOTO_DIRECTORY [--negatives DIRECTORY]
@@ -30,7 +30,7 @@ const flagsSchema = z.object({
 
 interface CommandArguments {
   mode: IdentifyMode;
-  /** The least result that eval accepts in the first row of its report. */
+  /** The minimum value that eval accepts in the first row of its report. */
   minAccuracy: number;
   options: TrainingOptions;
 }

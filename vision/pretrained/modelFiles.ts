@@ -59,6 +59,10 @@ export const MODEL_FILES = Object.values(NETWORK_FILES).flatMap(
   ({ weights, labels }) => [weights, labels],
 );
 
+export function getModelDirectory(): string {
+  return path.resolve(process.env.MODEL_DIRECTORY || 'build/models');
+}
+
 export function calculateSha256(bytes: Uint8Array): string {
   return createHash('sha256').update(bytes).digest('hex');
 }
@@ -81,7 +85,7 @@ export function assertModelFiles(modelDirectory: string): void {
   const fileNames = findMissingFiles(modelDirectory).map(file => file.fileName);
   if (fileNames.length > 0) {
     throw new Error(
-      `MODEL_DIRECTORY (${modelDirectory}) lacks a valid ${fileNames[0]}; run "npm run model"`,
+      `MODEL_DIRECTORY must contain a valid ${fileNames[0]}, received "${modelDirectory}"; run "npm run model"`,
     );
   }
 }

@@ -88,7 +88,9 @@ function readTensor(
 ): TfliteTensor {
   const quantization = table.readTable(TENSOR_FIELDS.quantization);
   if (quantization === null) {
-    throw new Error(`tensor ${tensorIndex} must be quantized`);
+    throw new Error(
+      `tensor must have quantization parameters, found none at tensorIndex ${tensorIndex}`,
+    );
   }
   const [zeroPoint = 0] = new BigInt64Array(
     quantization.readVector(QUANTIZATION_FIELDS.zeroPoints, 8),

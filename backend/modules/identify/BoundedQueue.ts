@@ -19,7 +19,7 @@ export class BoundedQueue {
   }
 
   async runTask<Result>(
-    task: () => Promise<Result>,
+    executeTask: () => Promise<Result>,
     signal: AbortSignal,
   ): Promise<Result> {
     signal.throwIfAborted();
@@ -32,7 +32,7 @@ export class BoundedQueue {
     return this.queue.add(
       () => {
         signal.removeEventListener('abort', abortWait);
-        return task();
+        return executeTask();
       },
       { signal: waitController.signal },
     );

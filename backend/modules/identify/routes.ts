@@ -1,4 +1,4 @@
-/** POST /identify: names the candidates for an uploaded photo, which is held in memory only. */
+/** POST /identify: returns the candidates for an uploaded photo, which is held in memory only. */
 import fastifyMultipart from '@fastify/multipart';
 import fastifyRateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyReply } from 'fastify';

@@ -22,18 +22,18 @@ function measureWolfPhoto(
   ).value;
 }
 
-it('counts the right family as top 1 when it is a training label', () => {
+it('counts the correct family as top 1 when it is a training label', () => {
   assert.equal(measureWolfPhoto('Top 1', 'Canidae', 0.9, ['Canidae']), 1);
 });
 
-it('does not count the right family as top 1 when it is no training label', () => {
+it('does not count the correct family as top 1 when it is not a training label', () => {
   assert.equal(measureWolfPhoto('Top 1', 'Canidae', 0.9, ['Canis lupus']), 0);
 });
 
-it('counts a wrong name at exactly 0.4 as confident', () => {
+it('counts an error at exactly 0.4 as confident', () => {
   assert.equal(measureWolfPhoto(UNTRAINED_METRIC, 'Canis latrans', 0.4), 1);
 });
 
-it('does not count the right family as a wrong name', () => {
+it('does not count the correct family as an error', () => {
   assert.equal(measureWolfPhoto(UNTRAINED_METRIC, 'Canidae', 0.9), 0);
 });

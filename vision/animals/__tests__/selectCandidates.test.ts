@@ -42,18 +42,18 @@ function assertForAllConfidences(isValid) {
   );
 }
 
-it('names a species that holds most of the confidence of its family', () => {
+it('returns a species that holds most of the confidence of its family', () => {
   assert.deepEqual(
     listSelections({ Canidae: 0.9, Canis: 0.85, 'Canis lupus': 0.8 }),
     [['Canis lupus', 0.8]],
   );
 });
 
-it('names the genus when no species stands out', () => {
+it('returns the genus when no species dominates', () => {
   assert.deepEqual(listSelections(UNCERTAIN_CANIS), [['Canis', 0.8]]);
 });
 
-it('names the family when no genus stands out', () => {
+it('returns the family when no genus dominates', () => {
   assert.deepEqual(
     listSelections({ Canidae: 0.9, Canis: 0.12, 'Vulpes vulpes': 0.1 }),
     [['Canidae', 0.9]],
@@ -76,7 +76,7 @@ it('lists a relative of the first species as an alternative', () => {
   assert.deepEqual(selections[1], ['Canis latrans', 0.2]);
 });
 
-it('returns nothing when every confidence is negligible', () => {
+it('returns no candidates when every confidence is negligible', () => {
   assert.deepEqual(
     listSelections({ Canidae: 0.02, 'Puma concolor': 0.01 }),
     [],

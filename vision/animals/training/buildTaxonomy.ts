@@ -45,7 +45,7 @@ export function buildTaxonomy(sources: TaxonomySources): Taxonomy {
 
   function addTaxon(lineage: string[], type: SpeciesType): TaxonRow {
     const [scientificName, ...groups] = lineage;
-    // A group with one species says no more than that species, so it is omitted unless it is a label.
+    // A group with one species is redundant, so it is omitted unless it is a label.
     const parentIndex = groups.findIndex(
       name => labeledNames.has(name) || speciesCounts.get(name) !== 1,
     );

@@ -23,7 +23,7 @@ export interface HeldOutPrediction {
   sample: TrainingSample;
   /** The names that the head was fitted to. */
   trainedNames: ReadonlySet<string>;
-  shortlist: TaxonEvidence[];
+  taxonEvidence: TaxonEvidence[];
 }
 
 /** Assigns all the photos of a taxon to one fold. Photos of no animal are split by scene group. */
@@ -109,7 +109,7 @@ export async function crossValidateHead(
       return heldOutSamples.map(sample => ({
         sample,
         trainedNames,
-        shortlist: collectEvidence(sample),
+        taxonEvidence: collectEvidence(sample),
       }));
     },
   );

@@ -16,10 +16,11 @@ import { type CalibrationExample, fitCalibrator } from './fitCalibrator';
 import { applyTemperature, fitHead } from './fitHead';
 import { addLogOddsOffset, findLogOddsOffset } from './limitConfidence';
 
+const CALIBRATOR_FOLD_COUNT = 2;
 const DEFAULT_STEP_COUNT = 1_500_000;
 /**
  * The weight of a photo whose taxon is held out, relative to 1 for a trained taxon, by which of Google's
- * models knows the taxon. Each reflects how many more such animals users photograph than the training set holds.
+ * models has a class for it. Each reflects how many more such animals users photograph than the training set holds.
  */
 const UNTRAINED_WEIGHTS = {
   inaturalist: 12,
@@ -62,7 +63,7 @@ function createExamples(
 ): CalibrationExample[] {
   const { scientificName, lineage } = prediction.sample;
   const weight = getPredictionWeight(prediction, taxonomy);
-  return prediction.shortlist
+  return prediction.taxonEvidence
     .filter(
       ({ taxon }) =>
         !taxon.lineage
@@ -97,20 +98,22 @@ export async function fitAnimalModel(
   options.reportProgress('Cross-validating the calibrator');
   const foldIndexes = assignTaxonFolds(
     predictions.map(({ sample }) => sample),
-    2,
+    CALIBRATOR_FOLD_COUNT,
     options.seed,
   );
-  const foldCalibrators = [0, 1].map(foldIndex =>
-    calibratePredictions(
-      predictions.filter((_, index) => foldIndexes[index] !== foldIndex),
-    ),
+  const foldCalibrators = Array.from(
+    { length: CALIBRATOR_FOLD_COUNT },
+    (_value, foldIndex) =>
+      calibratePredictions(
+        predictions.filter((_, index) => foldIndexes[index] !== foldIndex),
+      ),
   );
   const predictOutcomes = (offset: number): AnimalOutcome[] =>
-    predictions.map(({ sample, trainedNames, shortlist }, index) => ({
+    predictions.map(({ sample, trainedNames, taxonEvidence }, index) => ({
       lineage: sample.lineage,
       candidates: convertEvidenceToCandidates(
         addLogOddsOffset(foldCalibrators[foldIndexes[index]], offset),
-        shortlist,
+        taxonEvidence,
       ),
       trainedNames,
       isFieldPhoto: sample.isSimulated,

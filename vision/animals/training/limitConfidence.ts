@@ -1,4 +1,4 @@
-/** Lowers every confidence, as far as calibration allows, so that fewer untrained animals get a confident wrong name. */
+/** Offsets the calibrator's log odds, within the calibration target, to reduce confident errors on untrained taxa. */
 import { isTargetMet } from '../../evaluation/metrics';
 import {
   type AnimalOutcome,

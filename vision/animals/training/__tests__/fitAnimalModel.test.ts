@@ -52,11 +52,11 @@ async function fitTestModel() {
 }
 
 function identifySample(model, scientificName) {
-  const shortlist = createEvidenceCollector(
+  const taxonEvidence = createEvidenceCollector(
     model.taxonomy,
     model.head,
   )(createSample(scientificName, 1000));
-  return convertEvidenceToCandidates(model.calibrator, shortlist);
+  return convertEvidenceToCandidates(model.calibrator, taxonEvidence);
 }
 
 let fittedModel;
