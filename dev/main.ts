@@ -47,9 +47,8 @@ async function startDevelopment(): Promise<void> {
   const backendUrl = `http://127.0.0.1:${config.port}`;
   console.log('Building the catalog');
   const bundledCatalog = writeBundledCatalog();
-  const identifier = new SwitchableIdentifier(
-    await createVisionIdentifier(config),
-  );
+  const initialIdentifier = await createVisionIdentifier(config);
+  const identifier = new SwitchableIdentifier(initialIdentifier);
   const backend = buildPreviewBackend(config, { identifier, bundledCatalog });
   await backend.listen({ host: config.host, port: config.port });
 
@@ -68,6 +67,9 @@ async function startDevelopment(): Promise<void> {
     `\n  Pugmark  http://localhost:${port}\n  Backend  ${backendUrl}\n`,
   );
   await enableAnimalMode(identifier, config);
+  if (identifier.realIdentifier !== initialIdentifier) {
+    await initialIdentifier.close();
+  }
 }
 
 startDevelopment().catch((error: Error) => {

@@ -47,7 +47,4 @@ jest.mock(
   () => require('./mediaMocks').YoutubePlayerMock,
 );
 
-beforeEach(() => {
-  resetMockPhone();
-  jest.clearAllMocks();
-});
+beforeEach(resetMockPhone);

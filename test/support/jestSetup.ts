@@ -14,3 +14,6 @@ const PHONE_DIMENSIONS = { width: 390, height: 844, scale: 3, fontScale: 1 };
 Dimensions.set({ window: PHONE_DIMENSIONS, screen: PHONE_DIMENSIONS });
 configure({ asyncUtilTimeout: 10000 });
 notifyManager.setNotifyFunction(notifyObservers => act(notifyObservers));
+
+// The preset's mock components record every render, which would retain each test's tree.
+afterEach(() => jest.clearAllMocks());
