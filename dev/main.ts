@@ -1,7 +1,11 @@
 /** `npm run dev`: builds the catalog, then runs the backend and the preview in this one process. */
 import { createServer } from 'vite';
 import { loadConfig, type ServerConfig } from '../backend/config';
-import { writeBundledCatalog } from '../publisher/buildCatalog';
+import {
+  CONTENT_DIRECTORY,
+  writeBundledCatalog,
+} from '../publisher/buildCatalog';
+import { createContentSource } from '../publisher/content/contentSource';
 import { downloadModels } from '../vision/pretrained/downloadModels';
 import { createVisionIdentifier } from '../vision/serving/createVisionIdentifier';
 import { buildPreviewBackend } from './server/buildPreviewBackend';
@@ -46,10 +50,14 @@ async function startDevelopment(): Promise<void> {
   const config = loadConfig({ ...BACKEND_DEFAULTS, ...process.env });
   const backendUrl = `http://127.0.0.1:${config.port}`;
   console.log('Building the catalog');
-  const bundledCatalog = writeBundledCatalog();
+  const source = createContentSource(CONTENT_DIRECTORY);
+  const bundledCatalog = writeBundledCatalog(source);
   const initialIdentifier = await createVisionIdentifier(config);
   const identifier = new SwitchableIdentifier(initialIdentifier);
-  const backend = buildPreviewBackend(config, { identifier, bundledCatalog });
+  const backend = buildPreviewBackend(config, source, {
+    identifier,
+    bundledCatalog,
+  });
   await backend.listen({ host: config.host, port: config.port });
 
   const port = Number(process.env.PREVIEW_PORT || DEFAULT_PREVIEW_PORT);

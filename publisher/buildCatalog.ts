@@ -8,11 +8,10 @@ import {
   MANIFEST_CHUNK_NAME,
   type SerializedCatalog,
 } from '../src/types/catalog';
-import {
-  createContentSource,
-  type ChunkMap,
-  type ContentLoader,
-  type ContentSource,
+import type {
+  ChunkMap,
+  ContentLoader,
+  ContentSource,
 } from './content/contentSource';
 import { readTextFile } from './content/readTextFile';
 import { buildDrawingChunks } from './drawings/buildDrawingChunks';
@@ -67,8 +66,8 @@ export function buildCatalog(source: ContentSource): SerializedCatalog {
 }
 
 /** Writes the file that index.js imports. The write is atomic, because a bundler may be reading it. */
-export function writeBundledCatalog(): SerializedCatalog {
-  const catalog = buildCatalog(createContentSource(CONTENT_DIRECTORY));
+export function writeBundledCatalog(source: ContentSource): SerializedCatalog {
+  const catalog = buildCatalog(source);
   mkdirSync(path.dirname(BUNDLED_CATALOG_PATH), { recursive: true });
   writeFileAtomic.sync(BUNDLED_CATALOG_PATH, JSON.stringify(catalog));
   return catalog;

@@ -2,6 +2,7 @@
 import type { FastifyInstance } from 'fastify';
 import { buildApp } from '../../backend/app';
 import type { ServerConfig } from '../../backend/config';
+import type { ContentSource } from '../../publisher/content/contentSource';
 import { registerMediaMockRoutes } from './mediaMockRoutes';
 import { registerOpenMeteoMockRoutes } from './openMeteoMockRoutes';
 import {
@@ -11,11 +12,12 @@ import {
 
 export function buildPreviewBackend(
   config: ServerConfig,
+  source: ContentSource,
   options: PreviewRouteOptions,
 ): FastifyInstance {
   const app = buildApp({ config, identifier: options.identifier });
   app.register(registerPreviewRoutes, { ...options, prefix: '/preview' });
   app.register(registerOpenMeteoMockRoutes, { prefix: '/mock/open-meteo' });
-  app.register(registerMediaMockRoutes);
+  app.register(registerMediaMockRoutes, { source });
   return app;
 }

@@ -1,10 +1,6 @@
 /** Mock routes for sounds, the map style, and media files that are not published yet. */
 import type { FastifyInstance } from 'fastify';
-import { CONTENT_DIRECTORY } from '../../publisher/buildCatalog';
-import {
-  createContentSource,
-  type ContentSource,
-} from '../../publisher/content/contentSource';
+import type { ContentSource } from '../../publisher/content/contentSource';
 import { listMediaAssets } from '../../publisher/media/listMediaAssets';
 import type { MediaAsset } from '../../publisher/media/mediaAsset';
 import { VERSION_FILE_KEY } from '../../src/domain/catalog/bundleFormat';
@@ -27,9 +23,8 @@ function indexMediaAssets(source: ContentSource): Map<string, MediaAsset> {
 
 export async function registerMediaMockRoutes(
   app: FastifyInstance,
+  { source }: { source: ContentSource },
 ): Promise<void> {
-  const source = createContentSource(CONTENT_DIRECTORY);
-
   app.register(registerXenoCantoMockRoutes, { prefix: '/mock/xeno-canto' });
   app.get('/mock/map/style.json', async () =>
     source.loadOnce(buildMockMapStyle),

@@ -1,10 +1,12 @@
 /** `npm run catalog:build`: checks content/ and writes the catalog that ships in the app. */
 import { formatFileSize } from '../../src/domain/units/formatNumber';
-import { writeBundledCatalog } from '../buildCatalog';
+import { CONTENT_DIRECTORY, writeBundledCatalog } from '../buildCatalog';
+import { createContentSource } from '../content/contentSource';
 import { runCommand } from './commandLine';
 
 runCommand(() => {
-  const chunkTexts = Object.values(writeBundledCatalog());
+  const source = createContentSource(CONTENT_DIRECTORY);
+  const chunkTexts = Object.values(writeBundledCatalog(source));
   const sizeText = formatFileSize(chunkTexts.join('').length);
   console.log(`Built ${chunkTexts.length} chunks, ${sizeText}`);
 });

@@ -38,6 +38,8 @@ test.describe('guides offline', () => {
 });
 
 test.describe('pocket guide PDF', () => {
+  test.beforeAll(({ server }) => server.preloadMediaAssets());
+
   async function openPocketGuide(app: AppPage) {
     await app.page.getByRole('radio', { name: 'Pocket guides' }).click();
     await app.pressButton(/^African predators/);

@@ -73,6 +73,8 @@ test.describe('range map', () => {
 });
 
 test.describe('status PDF', () => {
+  test.beforeAll(({ server }) => server.preloadMediaAssets());
+
   function getFirstPdfPage(page: Page) {
     return page.getByRole('img', { name: /^Page 1:.*Red Fox.*Least Concern/ });
   }

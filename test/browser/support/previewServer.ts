@@ -7,6 +7,9 @@ import {
   createProxyOptions,
   createViteConfig,
 } from '../../../dev/server/viteConfig';
+import { CONTENT_DIRECTORY } from '../../../publisher/buildCatalog';
+import { createContentSource } from '../../../publisher/content/contentSource';
+import { listMediaAssets } from '../../../publisher/media/listMediaAssets';
 import { createVisionIdentifier } from '../../../vision/serving/createVisionIdentifier';
 import { bundledCatalog } from '../../support/bundledCatalog';
 import { createTemporaryDirectory } from '../../support/temporaryDirectory';
@@ -15,6 +18,8 @@ export interface PreviewServer {
   url: string;
   identifier: SwitchableIdentifier;
   mediaDirectory: string;
+  /** Reads content/ now, which would otherwise delay the first PDF request by seconds. */
+  preloadMediaAssets(): void;
   close(): Promise<void>;
 }
 
@@ -28,7 +33,11 @@ export async function startPreviewServer(): Promise<PreviewServer> {
   });
   const visionIdentifier = await createVisionIdentifier(config);
   const identifier = new SwitchableIdentifier(visionIdentifier);
-  const backend = buildPreviewBackend(config, { identifier, bundledCatalog });
+  const source = createContentSource(CONTENT_DIRECTORY);
+  const backend = buildPreviewBackend(config, source, {
+    identifier,
+    bundledCatalog,
+  });
   const backendUrl = await backend.listen({ host: '127.0.0.1', port: 0 });
   const frontend = await preview(
     mergeConfig(createViteConfig('production'), {
@@ -44,6 +53,9 @@ export async function startPreviewServer(): Promise<PreviewServer> {
     url: frontend.resolvedUrls!.local[0],
     identifier,
     mediaDirectory: config.mediaDirectory,
+    preloadMediaAssets() {
+      listMediaAssets(source);
+    },
     async close() {
       await frontend.close();
       backend.server.closeAllConnections();
