@@ -107,7 +107,7 @@ module.exports = {
   root: true,
   extends: ['@react-native'],
   plugins: ['import'],
-  ignorePatterns: ['android/', 'build/', 'ios/', '.venv/'],
+  ignorePatterns: ['!.ci', 'android/', 'build/', 'ios/', '.venv/'],
   settings: {
     'import/resolver': { node: { extensions: ['.js', '.ts', '.tsx'] } },
   },

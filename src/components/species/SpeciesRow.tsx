@@ -37,6 +37,7 @@ function SpeciesRow({
   );
   return (
     <Touchable
+      role="button"
       aria-label={[species.commonName, typeLabel, statusLabel, detail]
         .filter(Boolean)
         .join(', ')}
