@@ -2,11 +2,8 @@
 import { fitTemperature, type LabeledLogits } from '../statistics/softmax';
 import type { TrainingPhoto } from './dataset/prepareDataset';
 import { decodePhoto, frameFootprint } from './footprintPhotos';
-import {
-  listClassNames,
-  NEGATIVE_CLASSES,
-  type FootprintLabel,
-} from './modelMetadata';
+import { calculateLabelLogits } from './labelLogits';
+import type { FootprintLabel } from './modelMetadata';
 import { loadNetworks, scoreImage } from './scoreFootprint';
 
 /** `classifierFileNames[n]` must have held out fold `n`. */
@@ -16,22 +13,17 @@ export async function calibrateModel(
   labels: readonly FootprintLabel[],
   photos: readonly TrainingPhoto[],
 ): Promise<number> {
-  const classNames = listClassNames(labels);
   const samples: LabeledLogits[] = [];
   for (const [fold, fileName] of classifierFileNames.entries()) {
     const networks = await loadNetworks(modelDirectory, [fileName]);
     for (const photo of photos.filter(candidate => candidate.fold === fold)) {
-      const correctNames =
-        labels.find(label => label.scientificName === photo.label)?.forms ??
-        NEGATIVE_CLASSES;
-      const logits = await scoreImage(
-        networks,
-        await frameFootprint(await decodePhoto(photo)),
-      );
-      const [labelIndex] = correctNames
-        .map(name => classNames.indexOf(name))
-        .sort((first, second) => logits[second] - logits[first]);
-      samples.push({ logits, labelIndex });
+      const image = await frameFootprint(await decodePhoto(photo));
+      samples.push({
+        logits: calculateLabelLogits(labels, await scoreImage(networks, image)),
+        labelIndex: photo.box
+          ? labels.findIndex(label => label.scientificName === photo.label)
+          : labels.length,
+      });
     }
   }
   return fitTemperature(samples);

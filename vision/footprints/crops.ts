@@ -9,8 +9,10 @@ export interface Square {
   side: number;
 }
 
-/** Photos are reduced to this long side while they are decoded. */
-export const MAX_IMAGE_SIDE = 640;
+/** A third of the app's 1280 px, which lets sharp decode a JPEG at half size. */
+export const MAX_IMAGE_SIDE = 426;
+/** Side of a well-fitted frame relative to the long side of the footprint. */
+export const FRAME_MARGIN_RATIO = 1.3;
 /** Side in pixels of every training sample and of the classifier's input. */
 export const CROP_SIZE = 96;
 /** Where the footprint lies in a classifier crop, in fractions of the crop's side. */

@@ -9,7 +9,7 @@ import {
   type Metric,
   type MetricTarget,
 } from '../evaluation/metrics';
-import type { FootprintLabel } from './modelMetadata';
+import { listLineage, type FootprintLabel } from './modelMetadata';
 
 export interface PhotoResult {
   label: string;
@@ -21,17 +21,6 @@ export type FootprintTargets = Partial<
 >;
 
 const CAT_AS_DOG_TARGET: MetricTarget = { max: 0.08 };
-
-/** Returns `scientificName` followed by its groups. The last entry serves as its family. */
-function listLineage(
-  labels: readonly FootprintLabel[],
-  scientificName: string,
-): string[] {
-  const parent = labels.find(
-    label => label.scientificName === scientificName,
-  )?.parent;
-  return [scientificName, ...(parent ? listLineage(labels, parent) : [])];
-}
 
 export function createFootprintMetrics(
   title: string,
@@ -55,20 +44,19 @@ export function createFootprintMetrics(
     result.candidates.length > 0 &&
     result.candidates.every(
       ({ scientificName }) =>
-        sumFamilyConfidence(result, scientificName) <=
-        sumFamilyConfidence(result, result.label),
+        findFamily(scientificName) === findFamily(result.label) ||
+        sumFamilyConfidence(result, scientificName) <
+          sumFamilyConfidence(result, result.label),
     );
   const isNameCorrect = (
     label: string,
     candidate: IdentifierCandidate,
   ): boolean => listLineage(labels, label).includes(candidate.scientificName);
   const firstCandidates = results.flatMap(({ label, candidates }) =>
-    candidates
-      .slice(0, 1)
-      .map(candidate => ({
-        confidence: candidate.confidence,
-        isCorrect: isNameCorrect(label, candidate),
-      })),
+    candidates.slice(0, 1).map(candidate => ({
+      confidence: candidate.confidence,
+      isCorrect: isNameCorrect(label, candidate),
+    })),
   );
   return [
     createProportionMetric(

@@ -1,18 +1,16 @@
 /** Labeled footprint photos with their boxes from print-boxes.csv. */
-import { readFile } from 'node:fs/promises';
 import { z } from 'zod';
 import {
   listLabeledPhotos,
   readPhotoTable,
   type LabeledPhoto,
 } from '../dataset/labeledPhotos';
-import { decodeImage } from '../image/decodeImage';
+import { decodeImageFile } from '../image/decodeImageFile';
 import { resizeRegion } from '../image/resizeRegion';
 import type { DecodedImage } from '../types';
-import { MAX_IMAGE_SIDE, type Square } from './crops';
+import { FRAME_MARGIN_RATIO, MAX_IMAGE_SIDE, type Square } from './crops';
 
 const BOX_TABLE = 'print-boxes.csv';
-const FRAME_MARGIN_RATIO = 1.3;
 
 const percentSchema = z.coerce.number().min(0).max(100);
 const boxSchema = z.object({
@@ -23,7 +21,7 @@ const boxSchema = z.object({
 });
 
 export interface FootprintPhoto extends LabeledPhoto {
-  /** In percent of the photo's width and height. Null when no print is marked. */
+  /** In percent of the photo's width and height. Null when no footprint is marked. */
   box: z.infer<typeof boxSchema> | null;
 }
 
@@ -56,7 +54,7 @@ export async function decodePhoto({
   filePath,
   box,
 }: FootprintPhoto): Promise<DecodedPhoto> {
-  const image = await decodeImage(await readFile(filePath), MAX_IMAGE_SIDE);
+  const image = await decodeImageFile(filePath, MAX_IMAGE_SIDE);
   const scaleX = image.width / 100;
   const scaleY = image.height / 100;
   const footprint = box && {
@@ -70,7 +68,7 @@ export async function decodePhoto({
   return { image, footprint };
 }
 
-/** The square that a careful user would frame, kept inside the photo. Without a box it is the whole photo. */
+/** The square of a well-fitted frame, kept inside the photo. Without a box it is the whole photo. */
 export async function frameFootprint({
   image,
   footprint,

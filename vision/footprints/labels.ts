@@ -1,8 +1,7 @@
 /** The names that print mode can return, from content/footprint-labels.csv, and the network's classes. */
-import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import Papa from 'papaparse';
 import { z } from 'zod';
+import { listCellSchema, readTable } from '../dataset/readTable';
 import { footprintLabelSchema, type FootprintLabel } from './modelMetadata';
 import { listFormKeys } from './rendering/footShapes';
 
@@ -12,10 +11,10 @@ type LabelRow = Omit<FootprintLabel, 'photoCount'>;
 
 const labelRowSchema = footprintLabelSchema.omit({ photoCount: true }).extend({
   parent: z.string().transform(text => text || null),
-  forms: z.string().transform(text => text.split('|').filter(Boolean)),
+  forms: listCellSchema,
 });
 
-function listProblems(
+function listValidationErrors(
   rows: readonly LabelRow[],
   formKeys: readonly string[],
 ): string[] {
@@ -38,20 +37,13 @@ function listProblems(
 }
 
 export function loadLabelRows(contentDirectory: string): LabelRow[] {
-  const { data } = Papa.parse(
-    readFileSync(path.join(contentDirectory, LABEL_TABLE), 'utf8'),
-    {
-      header: true,
-      skipEmptyLines: true,
-    },
+  const rows = readTable(
+    path.join(contentDirectory, LABEL_TABLE),
+    labelRowSchema,
   );
-  const result = z.array(labelRowSchema).safeParse(data);
-  if (!result.success) {
-    throw new Error(`${LABEL_TABLE}: ${z.prettifyError(result.error)}`);
+  const errors = listValidationErrors(rows, listFormKeys(contentDirectory));
+  if (errors.length > 0) {
+    throw new Error(`${LABEL_TABLE}: ${errors.join('; ')}`);
   }
-  const problems = listProblems(result.data, listFormKeys(contentDirectory));
-  if (problems.length > 0) {
-    throw new Error(`${LABEL_TABLE}: ${problems.join('; ')}`);
-  }
-  return result.data;
+  return rows;
 }

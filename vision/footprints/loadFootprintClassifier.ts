@@ -2,6 +2,7 @@
 import { calculateSoftmax } from '../statistics/softmax';
 import type { ImageClassifier } from '../types';
 import { MAX_IMAGE_SIDE } from './crops';
+import { calculateLabelLogits } from './labelLogits';
 import { COMMITTED_MODEL_DIRECTORY, readModelMetadata } from './modelMetadata';
 import { loadNetworks, scoreImage } from './scoreFootprint';
 import { selectCandidates } from './selectCandidates';
@@ -15,7 +16,10 @@ export async function loadFootprintClassifier(
   return {
     maxImageSide: MAX_IMAGE_SIDE,
     async classifyImage(image) {
-      const logits = await scoreImage(networks, image);
+      const logits = calculateLabelLogits(
+        labels,
+        await scoreImage(networks, image),
+      );
       return selectCandidates(labels, calculateSoftmax(logits, temperature));
     },
   };

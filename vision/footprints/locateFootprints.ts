@@ -1,7 +1,9 @@
 /** Finds likely footprints by running the locator network over an image pyramid. */
 import { Tensor, type InferenceSession } from 'onnxruntime-node';
+import { resizeRegion } from '../image/resizeRegion';
+import { calculateMeanVector } from '../statistics/vectors';
 import type { DecodedImage } from '../types';
-import { resampleRegion, type Square } from './crops';
+import type { Square } from './crops';
 
 export interface Detection extends Square {
   /** From 0 to 1. */
@@ -15,22 +17,23 @@ const PYRAMID_LONG_SIDES = [56, 96, 160, 264];
 const CELL_SIZE = 8;
 const VALUES_PER_CELL = 4;
 const MAX_OVERLAP = 0.35;
-const MAX_MERGED_CELL_COUNT = 200;
+const MIN_CELL_SCORE = 0.05;
 
+/** Intersection over union. */
 function calculateOverlap(first: Square, second: Square): number {
-  const [width, height] = [first.x - second.x, first.y - second.y].map(offset =>
+  const measureIntersection = (centerOffset: number): number =>
     Math.max(
       0,
       Math.min(
         first.side,
         second.side,
-        (first.side + second.side) / 2 - Math.abs(offset),
+        (first.side + second.side) / 2 - Math.abs(centerOffset),
       ),
-    ),
-  );
-  return (
-    (width * height) / (first.side ** 2 + second.side ** 2 - width * height)
-  );
+    );
+  const area =
+    measureIntersection(first.x - second.x) *
+    measureIntersection(first.y - second.y);
+  return area / (first.side ** 2 + second.side ** 2 - area);
 }
 
 async function detectAtScale(
@@ -39,11 +42,14 @@ async function detectAtScale(
   longSide: number,
 ): Promise<Detection[]> {
   const scale = longSide / Math.max(image.width, image.height);
-  const [columnCount, rowCount] = [image.width, image.height].map(side =>
-    Math.max(1, Math.round((side * scale) / CELL_SIZE)),
+  const columnCount = Math.max(
+    1,
+    Math.round((image.width * scale) / CELL_SIZE),
   );
-  const [width, height] = [columnCount * CELL_SIZE, rowCount * CELL_SIZE];
-  const pixels = resampleRegion(
+  const rowCount = Math.max(1, Math.round((image.height * scale) / CELL_SIZE));
+  const width = columnCount * CELL_SIZE;
+  const height = rowCount * CELL_SIZE;
+  const { pixels } = await resizeRegion(
     image,
     { left: 0, top: 0, width: image.width, height: image.height },
     width,
@@ -71,16 +77,9 @@ async function detectAtScale(
 }
 
 function averageDetections(cluster: readonly Detection[]): Detection {
-  const totalWeight = cluster.reduce(
-    (total, { score }) => total + score ** 2,
-    Number.MIN_VALUE,
-  );
-  const [x, y, side] = (['x', 'y', 'side'] as const).map(key =>
-    cluster.reduce(
-      (total, detection) =>
-        total + (detection[key] * detection.score ** 2) / totalWeight,
-      0,
-    ),
+  const [x, y, side] = calculateMeanVector(
+    cluster.map(cell => Float32Array.of(cell.x, cell.y, cell.side)),
+    cluster.map(cell => cell.score ** 2),
   );
   return { x, y, side, score: cluster[0].score };
 }
@@ -96,8 +95,8 @@ export async function locateFootprints(
     cells.push(...(await detectAtScale(locator, image, longSide)));
   }
   let remainingCells = cells
-    .sort((first, second) => second.score - first.score)
-    .slice(0, MAX_MERGED_CELL_COUNT);
+    .filter(cell => cell.score >= MIN_CELL_SCORE)
+    .sort((first, second) => second.score - first.score);
   const detections: Detection[] = [];
   while (detections.length < maxCount && remainingCells.length > 0) {
     const [bestCell] = remainingCells;

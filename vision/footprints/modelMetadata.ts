@@ -16,7 +16,7 @@ export const footprintLabelSchema = z.object({
   parent: z.string().nullable(),
   /** Footprint form keys, most often photographed first. Empty for a label that only groups others. */
   forms: z.array(z.string()),
-  /** How the front feet land when the animal is usually photographed as a group of four prints. */
+  /** How the front feet land when the animal is usually photographed as a group of four footprints. */
   groupPattern: z.enum(['none', 'paired', 'staggered']),
   reason: z.string().min(1),
   /** Training photos with this label. 0 for a label that was learned only from renders. */
@@ -36,6 +36,28 @@ export function listClassNames(
   labels: readonly Pick<FootprintLabel, 'forms'>[],
 ): string[] {
   return [...labels.flatMap(label => label.forms), ...NEGATIVE_CLASSES];
+}
+
+/** A `photoLabel` that is not in `labels` marks a photo of no footprint. */
+export function listCorrectClasses(
+  labels: readonly FootprintLabel[],
+  photoLabel: string,
+): string[] {
+  return (
+    labels.find(label => label.scientificName === photoLabel)?.forms ??
+    NEGATIVE_CLASSES
+  );
+}
+
+/** Returns `scientificName` followed by its groups, from the narrowest to the widest. */
+export function listLineage(
+  labels: readonly FootprintLabel[],
+  scientificName: string,
+): string[] {
+  const parent = labels.find(
+    label => label.scientificName === scientificName,
+  )?.parent;
+  return [scientificName, ...(parent ? listLineage(labels, parent) : [])];
 }
 
 export function readModelMetadata(modelDirectory: string): ModelMetadata {

@@ -1,21 +1,34 @@
 /** Runs the locator and the classifiers on a photo and pools their outputs into one set of class logits. */
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { InferenceSession, Tensor } from 'onnxruntime-node';
-import { calculateSoftmax } from '../statistics/softmax';
-import { calculateMeanVector, calculateSum } from '../statistics/vectors';
+import { Tensor, type InferenceSession } from 'onnxruntime-node';
+import { createSession } from '../createSession';
+import { calculateMeanVector } from '../statistics/vectors';
 import type { DecodedImage } from '../types';
-import { CROP_SIZE, cropFootprint } from './crops';
-import { locateFootprints } from './locateFootprints';
-import { LOCATOR_FILE_NAME, NEGATIVE_CLASSES } from './modelMetadata';
+import {
+  CROP_SIZE,
+  cropFootprint,
+  FRAME_MARGIN_RATIO,
+  type Square,
+} from './crops';
+import { locateFootprints, type Detection } from './locateFootprints';
+import { LOCATOR_FILE_NAME } from './modelMetadata';
 
-export interface FootprintNetworks {
+interface FootprintNetworks {
   locator: InferenceSession;
   classifiers: InferenceSession[];
 }
 
+interface WeightedSquare extends Square {
+  weight: number;
+}
+
 const MAX_DETECTION_COUNT = 3;
-/** Detections that score below this fraction of the best one are not classified. */
-const MIN_RELATIVE_SCORE = 0.4;
+/** Weight of the square that a framed print would fill, on the scale of `createWeightedSquare`. */
+const FRAME_WEIGHT = 0.2;
+const OFF_CENTER_PENALTY = 12;
+/** Squares below this fraction of the largest weight are not classified. */
+const MIN_RELATIVE_WEIGHT = 0.3;
 
 export async function loadNetworks(
   modelDirectory: string,
@@ -23,63 +36,69 @@ export async function loadNetworks(
 ): Promise<FootprintNetworks> {
   const [locator, ...classifiers] = await Promise.all(
     [LOCATOR_FILE_NAME, ...classifierFileNames].map(fileName =>
-      InferenceSession.create(path.join(modelDirectory, fileName), {
-        intraOpNumThreads: 1,
-      }),
+      createSession(readFileSync(path.join(modelDirectory, fileName))),
     ),
   );
   return { locator, classifiers };
 }
 
-/** Averages the logits of every classifier and rotation, weighted by the probability that the toes point up. */
-async function scoreCrop(
-  classifiers: readonly InferenceSession[],
-  crop: Uint8Array,
-): Promise<Float32Array> {
-  const pixels = new Tensor(crop, [1, CROP_SIZE, CROP_SIZE, 3]);
-  const rows: Float32Array[] = [];
-  const logWeights: number[] = [];
-  for (const classifier of classifiers) {
-    const { classLogits, uprightLogits } = await classifier.run({ pixels });
-    const [, classCount] = classLogits.dims;
-    (uprightLogits.data as Float32Array).forEach((uprightLogit, viewIndex) => {
-      rows.push(
-        (classLogits.data as Float32Array).subarray(
-          viewIndex * classCount,
-          (viewIndex + 1) * classCount,
-        ),
-      );
-      logWeights.push(-Math.log1p(Math.exp(-uprightLogit)));
-    });
-  }
-  return calculateMeanVector(rows, calculateSoftmax(logWeights));
+/** The subject of a photo tends to be near its center. */
+function createWeightedSquare(
+  { width, height }: DecodedImage,
+  { x, y, side, score }: Detection,
+): WeightedSquare {
+  const squaredOffset = (x / width - 0.5) ** 2 + (y / height - 0.5) ** 2;
+  return {
+    x,
+    y,
+    side,
+    weight: score ** 2 * Math.exp(-OFF_CENTER_PENALTY * squaredOffset),
+  };
+}
+
+export async function selectSquares(
+  locator: InferenceSession,
+  image: DecodedImage,
+): Promise<WeightedSquare[]> {
+  const { width, height } = image;
+  const detections = await locateFootprints(
+    locator,
+    image,
+    MAX_DETECTION_COUNT,
+  );
+  const squares = [
+    ...detections.map(detection => createWeightedSquare(image, detection)),
+    {
+      x: width / 2,
+      y: height / 2,
+      side: Math.min(width, height) / FRAME_MARGIN_RATIO,
+      weight: FRAME_WEIGHT,
+    },
+  ];
+  const maxWeight = Math.max(...squares.map(({ weight }) => weight));
+  return squares.filter(
+    ({ weight }) => weight >= maxWeight * MIN_RELATIVE_WEIGHT,
+  );
 }
 
 export async function scoreImage(
   { locator, classifiers }: FootprintNetworks,
   image: DecodedImage,
 ): Promise<Float32Array> {
-  const detections = await locateFootprints(
-    locator,
-    image,
-    MAX_DETECTION_COUNT,
-  );
-  const rows: Float32Array[] = [];
-  const logWeights: number[] = [];
-  for (const detection of detections.filter(
-    ({ score }) => score >= detections[0].score * MIN_RELATIVE_SCORE,
-  )) {
-    const logits = await scoreCrop(
-      classifiers,
-      cropFootprint(image, detection),
-    );
-    const footprintProbability = calculateSum(
-      calculateSoftmax(logits).slice(0, -NEGATIVE_CLASSES.length),
-    );
-    rows.push(logits);
-    logWeights.push(
-      Math.log(detection.score ** 2 * footprintProbability + Number.MIN_VALUE),
-    );
+  const logitRows: Float32Array[] = [];
+  const weights: number[] = [];
+  for (const square of await selectSquares(locator, image)) {
+    const pixels = new Tensor(cropFootprint(image, square), [
+      1,
+      CROP_SIZE,
+      CROP_SIZE,
+      3,
+    ]);
+    for (const classifier of classifiers) {
+      const { logits } = await classifier.run({ pixels });
+      logitRows.push(logits.data as Float32Array);
+      weights.push(square.weight);
+    }
   }
-  return calculateMeanVector(rows, calculateSoftmax(logWeights));
+  return calculateMeanVector(logitRows, weights);
 }

@@ -1,10 +1,10 @@
-/** Converts class probabilities to candidates at the taxonomic rank that the evidence supports. */
+/** Converts label probabilities to candidates at the taxonomic rank that the evidence supports. */
 import {
   MAX_CANDIDATE_COUNT,
   type IdentifierCandidate,
 } from '../../src/types/identification';
 import { calculateSum } from '../statistics/vectors';
-import { listClassNames, type FootprintLabel } from './modelMetadata';
+import type { FootprintLabel } from './modelMetadata';
 
 interface LabelNode {
   label: FootprintLabel;
@@ -25,14 +25,13 @@ function buildLabelTree(
   labels: readonly FootprintLabel[],
   probabilities: readonly number[],
 ): LabelNode[] {
-  const classNames = listClassNames(labels);
   const buildChildren = (parent: string | null): LabelNode[] =>
     labels
       .filter(label => label.parent === parent)
       .map(label => {
         const children = buildChildren(label.scientificName);
         const probability = calculateSum([
-          ...label.forms.map(form => probabilities[classNames.indexOf(form)]),
+          probabilities[labels.indexOf(label)],
           ...children.map(child => child.probability),
         ]);
         return { label, probability, children };
@@ -67,7 +66,7 @@ function createCandidate({
   };
 }
 
-/** `probabilities` follows `listClassNames(labels)`. Candidates never overlap, so their confidences add up. */
+/** `probabilities` follows `labels`. Candidates never overlap, so their confidences add up. */
 export function selectCandidates(
   labels: readonly FootprintLabel[],
   probabilities: readonly number[],

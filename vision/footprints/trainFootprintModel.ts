@@ -16,13 +16,8 @@ import {
   type ModelMetadata,
 } from './modelMetadata';
 import { readFormFile } from './rendering/footShapes';
-import {
-  assertPythonReady,
-  trainNetwork,
-  type NetworkJob,
-} from './trainNetwork';
+import { assertPythonReady, trainNetwork } from './trainNetwork';
 
-const DEFAULT_STEP_COUNT = 12000;
 const FOLD_COUNT = 8;
 /** Classifier `n` holds out fold `n`, so together they learn from every photo and each can be calibrated. */
 const CLASSIFIER_FILE_NAMES = [
@@ -30,10 +25,18 @@ const CLASSIFIER_FILE_NAMES = [
   'classifier-1.onnx',
   'classifier-2.onnx',
 ];
-const LOCATOR_STEP_RATIO = 0.75;
-const RENDERED_CROPS_PER_STEP = 12;
-const RENDERED_SCENES_PER_STEP = 2;
-const PHOTO_SCENES_PER_STEP = 3.5;
+const PRETRAINING_WORKER_COUNT = 3;
+const PRETRAINING_STEP_COUNT = 7500;
+const FINE_TUNING_STEP_COUNT = 3000;
+const LOCATOR_STEP_COUNT = 11000;
+const RENDERED_CROP_COUNT = 140000;
+const RENDERED_SCENE_COUNT = 20000;
+const PHOTO_SCENE_COUNT = 35000;
+
+/** `--steps` sets the pretraining steps, and every other count follows in proportion. */
+function scaleCount(defaultCount: number, stepCount: number): number {
+  return Math.ceil((defaultCount * stepCount) / PRETRAINING_STEP_COUNT);
+}
 
 function loadTrainingData(options: TrainingOptions): {
   labels: FootprintLabel[];
@@ -41,33 +44,34 @@ function loadTrainingData(options: TrainingOptions): {
 } {
   const { photoDirectory, negativeDirectory } = options;
   const rows = loadLabelRows(options.contentDirectory);
-  const prints = listFootprintPhotos(photoDirectory).filter(
+  const footprintPhotos = listFootprintPhotos(photoDirectory).filter(
     photo => photo.box !== null,
   );
-  if (prints.length === 0) {
+  if (footprintPhotos.length === 0) {
     throw new Error(
-      `no photo in ${photoDirectory} has a row in print-boxes.csv`,
+      `photoDirectory must hold photos listed in print-boxes.csv, received "${photoDirectory}"`,
     );
   }
-  const unlisted = prints.find(
+  const unlistedPhoto = footprintPhotos.find(
     ({ label }) =>
       !rows.some(row => row.scientificName === label && row.forms.length > 0),
   );
-  if (unlisted) {
+  if (unlistedPhoto) {
     throw new Error(
-      `label "${unlisted.label}" needs a row with forms in footprint-labels.csv`,
+      `label "${unlistedPhoto.label}" needs a row with forms in footprint-labels.csv`,
     );
   }
   const photos = [
-    ...prints,
+    ...footprintPhotos,
     ...(negativeDirectory ? listFootprintPhotos(negativeDirectory) : []),
   ];
   const folds = assignFolds(photos, FOLD_COUNT, options.seed);
   return {
     labels: rows.map(row => ({
       ...row,
-      photoCount: prints.filter(({ label }) => label === row.scientificName)
-        .length,
+      photoCount: footprintPhotos.filter(
+        ({ label }) => label === row.scientificName,
+      ).length,
     })),
     photos: photos.map((photo, photoIndex) => ({
       ...photo,
@@ -76,38 +80,59 @@ function loadTrainingData(options: TrainingOptions): {
   };
 }
 
-function listNetworkJobs(
+async function trainNetworks(
   runDirectory: string,
   stepCount: number,
-  seed: number,
-): NetworkJob[] {
-  return [
+  { seed, reportProgress }: TrainingOptions,
+): Promise<void> {
+  await trainNetwork(
     {
       task: 'locator',
-      fileName: LOCATOR_FILE_NAME,
       runDirectory,
-      heldOutFold: 0,
-      stepCount: Math.ceil(stepCount * LOCATOR_STEP_RATIO),
+      fileName: LOCATOR_FILE_NAME,
+      stepCount: scaleCount(LOCATOR_STEP_COUNT, stepCount),
       seed,
+      extraArguments: ['--held-out-folds=0'],
     },
-    ...CLASSIFIER_FILE_NAMES.map(
-      (fileName, fold): NetworkJob => ({
-        task: 'classifier',
-        fileName,
-        runDirectory,
-        heldOutFold: fold,
-        stepCount,
-        seed: seed + fold,
-      }),
+    reportProgress,
+  );
+  await trainNetwork(
+    {
+      task: 'pretraining',
+      runDirectory,
+      fileName: 'pretrained.onnx',
+      stepCount,
+      seed,
+      extraArguments: [`--workers=${PRETRAINING_WORKER_COUNT}`],
+    },
+    reportProgress,
+  );
+  const initialCheckpoint = path.join(runDirectory, 'pretrained.pt');
+  await Promise.all(
+    CLASSIFIER_FILE_NAMES.map((fileName, fold) =>
+      trainNetwork(
+        {
+          task: 'fine-tuning',
+          runDirectory,
+          fileName,
+          stepCount: scaleCount(FINE_TUNING_STEP_COUNT, stepCount),
+          seed: seed + 1 + fold,
+          extraArguments: [
+            `--held-out-folds=${fold}`,
+            `--initial-checkpoint=${initialCheckpoint}`,
+          ],
+        },
+        reportProgress,
+      ),
     ),
-  ];
+  );
 }
 
 export async function trainFootprintModel(
   options: TrainingOptions,
 ): Promise<void> {
   const { contentDirectory, seed, reportProgress } = options;
-  const stepCount = options.stepCount ?? DEFAULT_STEP_COUNT;
+  const stepCount = options.stepCount ?? PRETRAINING_STEP_COUNT;
   const { labels, photos } = loadTrainingData(options);
   assertPythonReady();
 
@@ -129,15 +154,11 @@ export async function trainFootprintModel(
     photos,
     seed,
     reportProgress,
-    renderedCropCount: stepCount * RENDERED_CROPS_PER_STEP,
-    renderedSceneCount: stepCount * RENDERED_SCENES_PER_STEP,
-    photoSceneCount: stepCount * PHOTO_SCENES_PER_STEP,
+    renderedCropCount: scaleCount(RENDERED_CROP_COUNT, stepCount),
+    renderedSceneCount: scaleCount(RENDERED_SCENE_COUNT, stepCount),
+    photoSceneCount: scaleCount(PHOTO_SCENE_COUNT, stepCount),
   });
-  await Promise.all(
-    listNetworkJobs(runDirectory, stepCount, seed).map(job =>
-      trainNetwork(job, reportProgress),
-    ),
-  );
+  await trainNetworks(runDirectory, stepCount, options);
 
   reportProgress('Calibrating on the held-out folds');
   const metadata: ModelMetadata = {

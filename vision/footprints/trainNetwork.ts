@@ -4,14 +4,15 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
-export interface NetworkJob {
-  task: 'classifier' | 'locator';
-  /** The ONNX file to write in `runDirectory`, beside its checkpoint. */
-  fileName: string;
+interface NetworkJob {
+  task: 'locator' | 'pretraining' | 'fine-tuning';
+  /** Holds the shards, and receives the ONNX file and its checkpoint. */
   runDirectory: string;
-  heldOutFold: number;
+  fileName: string;
   stepCount: number;
   seed: number;
+  /** Further arguments of training/train.py. */
+  extraArguments: string[];
 }
 
 const PYTHON = process.env.PYTHON || 'python3';
@@ -36,18 +37,16 @@ export async function trainNetwork(
   job: NetworkJob,
   reportProgress: (message: string) => void,
 ): Promise<void> {
-  const outputPath = path.join(job.runDirectory, job.fileName);
   const child = spawn(
     PYTHON,
     [
       path.join(TRAINING_DIRECTORY, 'train.py'),
       job.task,
       `--dataset=${job.runDirectory}`,
-      `--checkpoint=${outputPath}.pt`,
-      `--output=${outputPath}`,
-      `--held-out-folds=${job.heldOutFold}`,
+      `--output=${path.join(job.runDirectory, job.fileName)}`,
       `--steps=${job.stepCount}`,
       `--seed=${job.seed}`,
+      ...job.extraArguments,
     ],
     {
       stdio: ['ignore', 'pipe', 'inherit'],

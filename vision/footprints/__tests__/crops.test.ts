@@ -11,10 +11,9 @@ import { createPhotoCrops } from '../dataset/photoSamples';
 import { writeShard } from '../dataset/shards';
 import { decodePhoto, listFootprintPhotos } from '../footprintPhotos';
 import { loadFootprintClassifier } from '../loadFootprintClassifier';
-import { locateFootprints } from '../locateFootprints';
 import { COMMITTED_MODEL_DIRECTORY } from '../modelMetadata';
 import { renderFootprintPhoto } from '../renderFootprintPhoto';
-import { loadNetworks, scoreImage } from '../scoreFootprint';
+import { loadNetworks, scoreImage, selectSquares } from '../scoreFootprint';
 
 const GRADIENT = {
   width: 4,
@@ -63,7 +62,7 @@ it('prepares a photo identically for training and serving', async context => {
     'Puma_concolor/print.jpg': photoBytes,
   });
   const { image } = await decodePhoto(listFootprintPhotos(directory)[0]);
-  const [footprint] = await locateFootprints(networks.locator, servedImage, 1);
+  const [footprint] = await selectSquares(networks.locator, servedImage);
   const shardPath = path.join(directory, 'shard');
   writeShard(
     shardPath,

@@ -29,25 +29,25 @@ async function classifyBlankImage(width: number, height: number) {
   });
 }
 
-it('identifies a bear print', async () => {
+it('identifies a bear footprint', async () => {
   assert.equal(await identifyForm('black-bear'), 'Ursus');
 });
 
-it('identifies a cougar print as a cat', async () => {
+it('identifies a cougar footprint as a cat', async () => {
   assert.match(
     await identifyForm('cougar'),
     /^(Felidae|Puma concolor|Panthera)$/,
   );
 });
 
-it('identifies an upside-down print', async () => {
+it('identifies an upside-down footprint', async () => {
   assert.equal(
     await identifyForm('raccoon', { angle: Math.PI }),
     'Procyon lotor',
   );
 });
 
-it('finds a small print away from the center', async () => {
+it('finds a small footprint away from the center', async () => {
   assert.equal(
     await identifyForm('deer', { x: 0.75, y: 0.25, side: 0.2 }),
     'Artiodactyla',

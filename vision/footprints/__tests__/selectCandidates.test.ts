@@ -2,14 +2,13 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { LOW_CONFIDENCE_THRESHOLD } from '../../../src/types/identification';
-import { listClassNames } from '../modelMetadata';
 import { selectCandidates } from '../selectCandidates';
 import { TEST_LABELS } from './testLabels';
 
 function selectFromClasses(probabilityByClass: Record<string, number>) {
   return selectCandidates(
     TEST_LABELS,
-    listClassNames(TEST_LABELS).map(name => probabilityByClass[name] ?? 0),
+    TEST_LABELS.map(({ forms }) => probabilityByClass[forms[0]] ?? 0),
   );
 }
 
@@ -40,11 +39,8 @@ it('returns the family when no genus dominates', () => {
   );
 });
 
-it('sums the forms of one label', () => {
-  assert.equal(
-    selectFromClasses({ deer: 0.5, pig: 0.25, boot: 0.25 })[0].confidence,
-    0.75,
-  );
+it('gives a group the summed confidence of its members', () => {
+  assert.equal(selectFromClasses({ wolf: 0.25, dog: 0.25 })[0].confidence, 0.5);
 });
 
 it('keeps a label without photos below the low-confidence threshold', () => {

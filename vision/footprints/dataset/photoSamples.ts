@@ -13,7 +13,7 @@ import { NEGATIVE_CLASSES } from '../modelMetadata';
 import type { Random } from '../../statistics/random';
 import type { Sample } from './shards';
 
-/** A photo of no print has a null `footprint`. */
+/** A photo of no footprint has a null `footprint`. */
 export interface SourcePhoto extends DecodedPhoto {
   classNames: readonly string[];
   fold: number;
@@ -21,7 +21,7 @@ export interface SourcePhoto extends DecodedPhoto {
 
 const BACKGROUND_ATTEMPT_COUNT = 40;
 const MIN_BACKGROUND_SIDE = 60;
-const CLOSE_UP_PROBABILITY = 0.15;
+const CLOSE_UP_PROBABILITY = 0.25;
 const BLOCK_SIZE = 16;
 const MAX_BLOCK_COLOR_RANGE = 55;
 
@@ -118,18 +118,27 @@ export function createPhotoCrops(
     : backgroundCrops;
 }
 
+/** A close-up teaches the locator that a single toe is not a footprint. */
+function sampleCloseUp(random: Random, { x, y, side }: Square): Square {
+  return {
+    x: x + side * random.sampleUniform(-0.4, 0.4),
+    y: y + side * random.sampleUniform(-0.4, 0.4),
+    side: side * random.sampleUniform(0.4, 1.35),
+  };
+}
+
 export function createPhotoScene(
   random: Random,
   { image, footprint, classNames, fold }: SourcePhoto,
 ): Sample {
   if (footprint === null || random.sampleBoolean(CLOSE_UP_PROBABILITY)) {
-    // A close-up teaches the locator that a single toe or a pebble is not a footprint.
-    const maxSide = footprint?.side ?? Math.max(image.width, image.height);
-    const square = sampleSquare(
-      random,
-      image,
-      maxSide * random.sampleUniform(footprint ? 0.7 : 0.35, 1.1),
-    );
+    const square = footprint
+      ? sampleCloseUp(random, footprint)
+      : sampleSquare(
+          random,
+          image,
+          Math.max(image.width, image.height) * random.sampleUniform(0.35, 1.1),
+        );
     return {
       pixels: cropSquare(image, square),
       classNames: NEGATIVE_CLASSES,

@@ -1,17 +1,19 @@
 /** Writes the shards that the training loop reads. Existing shards are kept, so an interrupted run resumes. */
+import { createHash } from 'node:crypto';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { decodePhoto, type FootprintPhoto } from '../footprintPhotos';
 import {
   listClassNames,
-  NEGATIVE_CLASSES,
+  listCorrectClasses,
   type FootprintLabel,
 } from '../modelMetadata';
-import { createRandom } from '../../statistics/random';
+import { createRandom, type Random } from '../../statistics/random';
 import {
   createPhotoCrops,
   createPhotoScene,
   extractSubstratePatches,
+  type SourcePhoto,
 } from './photoSamples';
 import {
   loadRenderClasses,
@@ -21,12 +23,12 @@ import {
 } from './renderedSamples';
 import { hasShard, writeShard, type Sample } from './shards';
 
-/** A photo of no print has a null `box`. */
+/** A photo of no footprint has a null `box`. */
 export interface TrainingPhoto extends FootprintPhoto {
   fold: number;
 }
 
-export interface DatasetPlan {
+interface DatasetPlan {
   directory: string;
   contentDirectory: string;
   labels: readonly FootprintLabel[];
@@ -40,50 +42,53 @@ export interface DatasetPlan {
 
 const SHARD_SAMPLE_COUNT = 5000;
 const SUBSTRATE_PATCHES_PER_PHOTO = 10;
-const BACKGROUND_CROPS_PER_PRINT_PHOTO = 2;
+const BACKGROUND_CROPS_PER_FOOTPRINT_PHOTO = 2;
 const BACKGROUND_CROPS_PER_NEGATIVE_PHOTO = 12;
 
-/** Returns the substrate patches found in the photos. */
-async function writePhotoShards({
-  directory,
+async function loadSourcePhotos({
   labels,
   photos,
-  photoSceneCount,
-  seed,
-}: DatasetPlan): Promise<Uint8Array[]> {
-  const random = createRandom(seed);
-  const formsByLabel = new Map(
-    labels.map(label => [label.scientificName, label.forms]),
-  );
-  const substratePatches: Uint8Array[] = [];
-  const crops: Sample[] = [];
-  const scenes: Sample[] = [];
+}: DatasetPlan): Promise<SourcePhoto[]> {
+  const sourcePhotos: SourcePhoto[] = [];
   for (const photo of photos) {
-    const source = {
+    sourcePhotos.push({
       ...(await decodePhoto(photo)),
-      classNames: formsByLabel.get(photo.label) ?? NEGATIVE_CLASSES,
+      classNames: listCorrectClasses(labels, photo.label),
       fold: photo.fold,
-    };
-    const backgroundCount = photo.box
-      ? BACKGROUND_CROPS_PER_PRINT_PHOTO
-      : BACKGROUND_CROPS_PER_NEGATIVE_PHOTO;
-    crops.push(...createPhotoCrops(random, source, backgroundCount));
-    for (
-      let sceneIndex = 0;
-      sceneIndex < photoSceneCount / photos.length;
-      sceneIndex++
-    ) {
-      scenes.push(createPhotoScene(random, source));
-    }
-    if (photo.box) {
-      substratePatches.push(
-        ...extractSubstratePatches(random, source, SUBSTRATE_PATCHES_PER_PHOTO),
-      );
-    }
+    });
   }
-  writeShard(path.join(directory, 'photo-crops-0'), crops);
-  writeShard(path.join(directory, 'photo-scenes-0'), scenes);
-  return substratePatches;
+  return sourcePhotos;
+}
+
+/** Each shard has its own seed, so its samples do not depend on which other shards exist. */
+function ensureShard(
+  plan: DatasetPlan,
+  shardName: string,
+  createSamples: (random: Random) => Sample[],
+): void {
+  const shardPath = path.join(plan.directory, shardName);
+  if (!hasShard(shardPath)) {
+    const seed = createHash('sha256')
+      .update(`${plan.seed}/${shardName}`)
+      .digest()
+      .readInt32LE();
+    writeShard(shardPath, createSamples(createRandom(seed)));
+  }
+}
+
+function ensureShards(
+  plan: DatasetPlan,
+  prefix: string,
+  sampleCount: number,
+  createSample: (random: Random) => Sample,
+): void {
+  for (let start = 0; start < sampleCount; start += SHARD_SAMPLE_COUNT) {
+    const length = Math.min(SHARD_SAMPLE_COUNT, sampleCount - start);
+    ensureShard(plan, `${prefix}-${start}`, random =>
+      Array.from({ length }, () => createSample(random)),
+    );
+    plan.reportProgress(`${prefix}: ${start + length} of ${sampleCount}`);
+  }
 }
 
 export async function prepareDataset(plan: DatasetPlan): Promise<void> {
@@ -93,40 +98,35 @@ export async function prepareDataset(plan: DatasetPlan): Promise<void> {
     path.join(directory, 'classes.json'),
     JSON.stringify(listClassNames(labels)),
   );
+
   reportProgress(`Cropping ${plan.photos.length} photos`);
-  const substratePatches = await writePhotoShards(plan);
-  const renderClasses = loadRenderClasses(plan.contentDirectory, labels);
-  const renderJobs = [
-    {
-      name: 'rendered-crops',
-      sampleCount: plan.renderedCropCount,
-      renderSample: renderCrop,
-    },
-    {
-      name: 'rendered-scenes',
-      sampleCount: plan.renderedSceneCount,
-      renderSample: renderLocatorScene,
-    },
-  ];
-  const seedRandom = createRandom(plan.seed);
-  for (const { name, sampleCount, renderSample } of renderJobs) {
-    for (let start = 0; start < sampleCount; start += SHARD_SAMPLE_COUNT) {
-      const shardPath = path.join(directory, `${name}-${start}`);
-      const random = createRandom(seedRandom.sampleIndex(2 ** 24));
-      if (!hasShard(shardPath)) {
-        const length = Math.min(SHARD_SAMPLE_COUNT, sampleCount - start);
-        writeShard(
-          shardPath,
-          Array.from({ length }, () =>
-            renderSample(
-              random,
-              sampleRenderClass(random, renderClasses),
-              substratePatches,
-            ),
-          ),
-        );
-        reportProgress(`${name}: ${start + length} of ${sampleCount}`);
-      }
-    }
-  }
+  const photos = await loadSourcePhotos(plan);
+  ensureShard(plan, 'photo-crops-0', random =>
+    photos.flatMap(photo =>
+      createPhotoCrops(
+        random,
+        photo,
+        photo.footprint
+          ? BACKGROUND_CROPS_PER_FOOTPRINT_PHOTO
+          : BACKGROUND_CROPS_PER_NEGATIVE_PHOTO,
+      ),
+    ),
+  );
+
+  const patchRandom = createRandom(plan.seed);
+  const patches = photos
+    .filter(photo => photo.footprint !== null)
+    .flatMap(photo =>
+      extractSubstratePatches(patchRandom, photo, SUBSTRATE_PATCHES_PER_PHOTO),
+    );
+  const classes = loadRenderClasses(plan.contentDirectory, labels);
+  ensureShards(plan, 'rendered-crops', plan.renderedCropCount, random =>
+    renderCrop(random, sampleRenderClass(random, classes), patches),
+  );
+  ensureShards(plan, 'rendered-scenes', plan.renderedSceneCount, random =>
+    renderLocatorScene(random, sampleRenderClass(random, classes), patches),
+  );
+  ensureShards(plan, 'photo-scenes', plan.photoSceneCount, random =>
+    createPhotoScene(random, random.sampleItem(photos)),
+  );
 }

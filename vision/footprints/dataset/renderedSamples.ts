@@ -14,7 +14,7 @@ import { renderScene, type Framing } from '../rendering/renderScene';
 import { sampleSceneFraming } from './photoSamples';
 import type { Sample } from './shards';
 
-export interface RenderClass {
+interface RenderClass {
   name: string;
   /** Relative share of the renders. */
   weight: number;
@@ -115,7 +115,7 @@ export function renderCrop(
   const y =
     CROPPED_FOOTPRINT.y +
     (side - CROPPED_FOOTPRINT.side) * random.sampleUniform(-0.5, 0.5);
-  // A box drawn on a photo also encloses the walls of the print.
+  // A box drawn on a photo also encloses the walls of the footprint.
   const framing = {
     x: CROPPED_FOOTPRINT.x,
     y,

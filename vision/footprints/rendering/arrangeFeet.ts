@@ -9,7 +9,7 @@ import { createTransform } from './transform';
 type GroupPattern = FootprintLabel['groupPattern'];
 
 export interface Arrangement {
-  /** The print or group that a photographer would frame. */
+  /** The footprint or group that a photographer would frame. */
   subject: PosedPart[];
   neighbors: PosedPart[];
 }
@@ -17,7 +17,7 @@ export interface Arrangement {
 const GROUP_PROBABILITY: Record<GroupPattern, number> = {
   none: 0,
   paired: 0.55,
-  staggered: 0.8,
+  staggered: 0.72,
 };
 
 function positionFoot(

@@ -37,26 +37,28 @@ function drawCapsule(
   const { halfLength, radius, thickness, color, tickSpacing } = capsule;
   const cosine = Math.cos(capsule.angle);
   const sine = Math.sin(capsule.angle);
-  const reachX = Math.abs(cosine) * halfLength + radius + 1 / size;
-  const reachY = Math.abs(sine) * halfLength + radius + 1 / size;
-  const endX = Math.min(size, (capsule.x + reachX) * size);
-  const endY = Math.min(size, (capsule.y + reachY) * size);
+  const extentX = Math.abs(cosine) * halfLength + radius + 1 / size;
+  const extentY = Math.abs(sine) * halfLength + radius + 1 / size;
+  const endX = Math.min(size, (capsule.x + extentX) * size);
+  const endY = Math.min(size, (capsule.y + extentY) * size);
   for (
-    let y = Math.max(0, Math.floor((capsule.y - reachY) * size));
+    let y = Math.max(0, Math.floor((capsule.y - extentY) * size));
     y < endY;
     y++
   ) {
     for (
-      let x = Math.max(0, Math.floor((capsule.x - reachX) * size));
+      let x = Math.max(0, Math.floor((capsule.x - extentX) * size));
       x < endX;
       x++
     ) {
-      const along =
+      const axialOffset =
         (x / size - capsule.x) * cosine + (y / size - capsule.y) * sine;
-      const across =
+      const lateralOffset =
         (y / size - capsule.y) * cosine - (x / size - capsule.x) * sine;
-      const overshoot = Math.max(0, Math.abs(along) - halfLength);
-      const distance = Math.sqrt(overshoot * overshoot + across * across);
+      const overshoot = Math.max(0, Math.abs(axialOffset) - halfLength);
+      const distance = Math.sqrt(
+        overshoot * overshoot + lateralOffset * lateralOffset,
+      );
       const coverage = Math.min(1, (radius - distance) * size + 0.5);
       if (coverage <= 0) {
         continue;
@@ -65,7 +67,7 @@ function drawCapsule(
       const isTick =
         tickSpacing !== undefined &&
         distance > radius * 0.55 &&
-        (along + halfLength) % tickSpacing < tickSpacing * 0.35;
+        (axialOffset + halfLength) % tickSpacing < tickSpacing * 0.35;
       height[index] +=
         coverage * thickness * Math.sqrt(Math.max(0, 1 - distance / radius));
       for (let channel = 0; channel < 3; channel++) {

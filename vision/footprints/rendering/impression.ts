@@ -17,7 +17,7 @@ export interface ImpressionStyle {
   wallWidth: number;
   warpAmplitude: number;
   raggedness: number;
-  /** From 0 to 1: how much the substrate's firmness and level vary across the print. */
+  /** From 0 to 1: how much the substrate's firmness and level vary across the footprint. */
   unevenness: number;
   /** Depth of the foot-shaped hollow, relative to the pads. */
   hollowRatio: number;
@@ -36,23 +36,23 @@ export function sampleImpressionStyle(
   material: Material,
 ): ImpressionStyle {
   const isSnow = material === 'snow';
-  // Dust or thin snow on a hard base: the print shows by color rather than relief.
-  const isThinLayer = random.sampleBoolean(isSnow ? 0.25 : 0.08);
+  // Dust or thin snow on a hard base: the footprint shows by color rather than relief.
+  const isThinLayer = random.sampleBoolean(isSnow ? 0.3 : 0.12);
   const thinLayerBrightness = isSnow
     ? random.sampleUniform(0.2, 0.75)
-    : random.sampleItem([0.6, 0.7, 0.8, 1.25]);
+    : random.sampleItem([0.6, 0.7, 0.8, 1.2, 1.35]);
   return {
     depth: isThinLayer
       ? random.sampleUniform(0.01, 0.04)
       : random.sampleLogUniform(0.035, 0.2),
-    spread: 0.012 + random.sampleOffset(0.03),
+    spread: 0.012 + random.sampleOffset(0.036),
     wallWidth:
       material === 'mud'
-        ? random.sampleLogUniform(0.018, 0.07)
-        : random.sampleUniform(0.025, 0.11),
+        ? random.sampleLogUniform(0.014, 0.065)
+        : random.sampleUniform(0.014, 0.105),
     warpAmplitude: random.sampleUniform(0.008, 0.032),
     raggedness: random.sampleLogUniform(0.003, 0.022),
-    unevenness: random.sampleUniform(0.1, 0.6),
+    unevenness: random.sampleUniform(0.05, 0.55),
     hollowRatio: random.sampleBoolean(isSnow ? 0.75 : 0.55)
       ? random.sampleLogUniform(0.2, 1.5)
       : 0,

@@ -28,10 +28,7 @@ export interface PosedPart {
 const GRID_SIZE = 48;
 const GRID_MARGIN = 0.14;
 
-export function calculateBounds(
-  points: readonly DrawingPoint[],
-  margin = 0,
-): Box {
+function calculateBounds(points: readonly DrawingPoint[], margin = 0): Box {
   const xValues = points.map(point => point.x);
   const yValues = points.map(point => point.y);
   const x = Math.min(...xValues) - margin;

@@ -12,7 +12,7 @@ import {
 } from './transform';
 
 interface Registration {
-  /** Probability that the parts of this kind leave a mark in one print. */
+  /** Probability that the parts of this kind leave a mark in one footprint. */
   probability: number;
   minDepth: number;
   maxDepth: number;
@@ -23,7 +23,7 @@ const REGISTRATION_BY_KIND: Record<FootprintPartKind, Registration> = {
   web: { probability: 0.6, minDepth: 0.1, maxDepth: 0.5 },
   sole: { probability: 1, minDepth: 0.5, maxDepth: 1 },
   heel: { probability: 0.6, minDepth: 0.25, maxDepth: 0.8 },
-  pad: { probability: 1, minDepth: 0.4, maxDepth: 1.1 },
+  pad: { probability: 1, minDepth: 0.3, maxDepth: 1.1 },
   toe: { probability: 1, minDepth: 0.9, maxDepth: 1.1 },
   hoof: { probability: 1, minDepth: 1, maxDepth: 1.4 },
   claw: { probability: 0.78, minDepth: 0.5, maxDepth: 1.3 },
@@ -117,7 +117,7 @@ export function poseFoot(
     const anchor =
       (shape.kind === 'claw' && findNearestShape(digits, shape.center)) ||
       shape;
-    const load = Math.max(
+    const depthFactor = Math.max(
       0.15,
       1 + pitch * shape.center.y + roll * shape.center.x,
     );
@@ -139,7 +139,9 @@ export function poseFoot(
             ),
       depth: isMissing
         ? 0
-        : depthByKind[shape.kind] * load * (1 + random.sampleOffset(0.3)),
+        : depthByKind[shape.kind] *
+          depthFactor *
+          (1 + random.sampleOffset(0.3)),
     };
   });
   return transformParts(

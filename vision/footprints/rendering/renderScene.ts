@@ -2,7 +2,7 @@
 import type { DrawingPoint } from '../../../src/types/drawing';
 import type { Arrangement } from './arrangeFeet';
 import { addScaleReference, scatterDebris, scatterPebbles } from './clutter';
-import type { RenderContext } from './field';
+import { blurField, type RenderContext } from './field';
 import { pressParts, sampleImpressionStyle } from './impression';
 import {
   calculateBoxCenter,
@@ -26,7 +26,7 @@ export interface Framing extends DrawingPoint {
   angle: number;
 }
 
-export interface Scene {
+interface Scene {
   /** Interleaved RGB. */
   pixels: Uint8Array;
   padMask: Uint8Array;
@@ -104,12 +104,12 @@ export function renderScene(
   const { random } = context;
   const { parts, footLength } = frameArrangement(random, arrangement, framing);
   const isGroup = footLength < framing.side * 0.45;
-  // The small prints of a group show only on a smooth substrate, so it takes the smoothest of three.
+  // The small footprints of a group show only on a smooth substrate, so it takes the smoothest of three.
   const [surface] = Array.from({ length: isGroup ? 3 : 1 }, () =>
     sampleSurface(context, substratePatches),
   ).sort((first, second) => measureRoughness(first) - measureRoughness(second));
   const style = sampleImpressionStyle(random, surface.material);
-  // Nobody photographs a print that is too shallow to see against the substrate.
+  // A rough substrate needs a deeper impression for the footprint to be visible.
   style.depth = Math.max(
     style.depth,
     Math.min(0.12, measureRoughness(surface) * 0.6),
@@ -139,6 +139,14 @@ export function renderScene(
       surface,
       framing,
       framing.side * random.sampleUniform(0.48, 0.75),
+    );
+  }
+  if (random.sampleBoolean(surface.material === 'snow' ? 0.35 : 0.1)) {
+    // Thawing, wind or a distant camera softens every edge.
+    const radius = framing.side * random.sampleUniform(0.012, 0.035);
+    surface.height = blurField(context, surface.height, radius);
+    surface.albedo = surface.albedo.map(channel =>
+      blurField(context, channel, radius),
     );
   }
   return {

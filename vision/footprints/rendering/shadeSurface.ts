@@ -13,7 +13,7 @@ export interface Lighting {
   /** Radians. */
   azimuth: number;
   elevation: number;
-  /** The sun's share of the light on level ground; the sky supplies the rest. */
+  /** The sun's share of the light on a horizontal surface; the sky supplies the rest. */
   sunShare: number;
   occlusionStrength: number;
   gloss: number;
@@ -81,12 +81,7 @@ function calculateSunVisibility(
       ) {
         const slope =
           (height[index + indexOffset] - height[index]) * slopeScale;
-        // Equals Math.max(slope, horizon) without a branch, which noise makes unpredictable.
-        horizonSlopes[index] =
-          (slope +
-            horizonSlopes[index] +
-            Math.abs(slope - horizonSlopes[index])) /
-          2;
+        horizonSlopes[index] = Math.max(horizonSlopes[index], slope);
       }
     }
   }

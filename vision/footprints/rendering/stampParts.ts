@@ -14,7 +14,7 @@ import {
 import { calculateDeterminant, invertTransform } from './transform';
 
 /** Lengths are fractions of the image side. */
-export interface StampStyle {
+interface StampStyle {
   /** How far the mark spreads beyond the drawn outline. */
   spread: number;
   wallWidth: number;
@@ -110,11 +110,14 @@ export function stampParts(
         );
         const profile =
           coverage * (1 - roundness * centerDistance * centerDistance);
-        const load =
+        const depthFactor =
           1 +
           (shapeX - shape.center.x) * slopeX +
           (shapeY - shape.center.y) * slopeY;
-        depth[index] = Math.max(depth[index], profile * load * part.depth);
+        depth[index] = Math.max(
+          depth[index],
+          profile * depthFactor * part.depth,
+        );
         contact[index] = Math.max(contact[index], coverage * pressure);
         if (inset > 0 && maskValue > 0) {
           padMask[index] = maskValue;

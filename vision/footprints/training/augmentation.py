@@ -30,15 +30,15 @@ def sample_grids(images: Tensor, grids: Tensor, mode: str = "bilinear") -> Tenso
     return functional.grid_sample(images, grids, mode, "reflection", align_corners=False)
 
 
-def jitter_transforms(transforms: Tensor) -> Tensor:
-    """Adds a random mirror image, zoom, stretch, shear and shift."""
-    count = len(transforms)
+def sample_transforms(angles: Tensor) -> Tensor:
+    """Rotates by `angles`, with a random mirror image, zoom, stretch, shear and shift."""
+    count = len(angles)
     distortions = (torch.eye(2) + sample_uniform(0.07, count, 2, 2)) * sample_uniform(
         0.16, count, 1, 1
     ).exp()
     distortions[:, :, 0] *= torch.randint(2, (count, 1)) * 2 - 1
     shifts = torch.randn(count, 2, 1) * 0.055
-    return torch.cat([transforms[:, :, :2] @ distortions, shifts], dim=2)
+    return torch.cat([create_rotations(angles)[:, :, :2] @ distortions, shifts], dim=2)
 
 
 def jitter_colors(images: Tensor) -> Tensor:

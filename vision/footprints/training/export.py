@@ -1,6 +1,6 @@
 """Exports a network to ONNX with its weights stored as float16, which halves the file."""
 
-from collections.abc import Sequence
+import warnings
 from pathlib import Path
 
 import numpy as np
@@ -26,15 +26,17 @@ def compress_weights(graph: onnx.GraphProto) -> None:
 
 
 def export_network(
-    network: nn.Module, output_names: Sequence[str], has_variable_size: bool, output_path: Path
+    network: nn.Module, output_name: str, has_variable_size: bool, output_path: Path
 ) -> None:
     example = torch.zeros(1, CROP_SIZE, CROP_SIZE, 3, dtype=torch.uint8)
+    # ONNX Runtime folds the padding constants that the exporter reports it cannot.
+    warnings.filterwarnings("ignore", message="Constant folding")
     torch.onnx.export(
         network.eval(),
         (example,),
         output_path,
         input_names=["pixels"],
-        output_names=list(output_names),
+        output_names=[output_name],
         dynamic_axes={"pixels": {1: "height", 2: "width"}} if has_variable_size else None,
         opset_version=20,
         dynamo=False,

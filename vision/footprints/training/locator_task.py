@@ -44,8 +44,9 @@ def sample_scenes(samples: Samples, count: int) -> tuple[Tensor, Tensor]:
 
 
 class LocatorTask:
-    output_names = ("cells",)
+    output_name = "cells"
     has_variable_size = True
+    learning_rate = 0.008
 
     def __init__(self, directory: Path, held_out_folds: list[int]) -> None:
         self.renders = load_samples(directory, "rendered-scenes", [])

@@ -15,7 +15,7 @@ def calculate_local_mean(values: Tensor) -> Tensor:
 
 
 class ContrastNormalization(nn.Module):
-    """Prepends locally normalized luminance to the colors, so that faint prints stand out."""
+    """Prepends locally normalized luminance to the colors, so that faint footprints stand out."""
 
     def forward(self, images: Tensor) -> Tensor:
         luminance = images.mean(1, keepdim=True)

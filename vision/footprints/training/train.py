@@ -2,20 +2,30 @@
 
 import argparse
 import time
+from dataclasses import dataclass
 from pathlib import Path
 
 import torch
+from torch.multiprocessing.spawn import start_processes
 
-from classifier_task import ClassifierTask
+from classifier_task import FINE_TUNING, PRETRAINING, ClassifierTask
 from export import export_network
 from locator_task import LocatorTask
-from muon import update_kernel
+from optimizer import MuonOptimizer
+from weight_averaging import AVERAGING_INTERVAL, WeightAverager
 
-KERNEL_LEARNING_RATE = 0.02
-ADAM_LEARNING_RATE = 0.004
 WARMUP_STEP_COUNT = 50
 DECAY_FRACTION = 0.7
 CHECKPOINT_INTERVAL = 250
+
+
+@dataclass(frozen=True)
+class TrainingRun:
+    task: ClassifierTask | LocatorTask
+    averager: WeightAverager
+    step_count: int
+    seed: int
+    output_path: Path
 
 
 def calculate_rate_scale(step: int, step_count: int) -> float:
@@ -23,65 +33,55 @@ def calculate_rate_scale(step: int, step_count: int) -> float:
     return min((step + 1) / WARMUP_STEP_COUNT, 1, (1 - step / step_count) / DECAY_FRACTION)
 
 
-def train_network(
-    task: ClassifierTask | LocatorTask, step_count: int, checkpoint_path: Path
-) -> None:
-    network = task.network
-    kernels = [
-        module.weight
-        for module in network.modules()
-        if isinstance(module, torch.nn.Conv2d) and module.bias is None
-    ]
-    momenta = [torch.zeros_like(kernel) for kernel in kernels]
-    other_parameters = [
-        parameter for parameter in network.parameters() if parameter not in set(kernels)
-    ]
-    adam = torch.optim.AdamW(other_parameters, weight_decay=0.01, fused=True)
+def run_worker(worker_index: int, run: TrainingRun) -> None:
+    """Worker 0 reports progress, writes the checkpoints and exports the network."""
+    task, network = run.task, run.task.served_network
+    optimizer = MuonOptimizer(network)
+    checkpoint_path = run.output_path.with_suffix(".pt")
     first_step = 0
     if checkpoint_path.exists():
         checkpoint = torch.load(checkpoint_path)
         network.load_state_dict(checkpoint["network"])
-        adam.load_state_dict(checkpoint["adam"])
-        torch.set_rng_state(checkpoint["random_state"])
-        momenta, first_step = checkpoint["momenta"], checkpoint["step"]
-        print(f"resumed at step {first_step}", flush=True)
+        optimizer.restore_state(checkpoint["optimizer"])
+        first_step = checkpoint["step"]
 
     losses, start_time = [], time.monotonic()
-    for step in range(first_step, step_count):
+    for step in range(first_step, run.step_count):
+        torch.default_generator.manual_seed(hash((run.seed, worker_index, step)))
         loss = task.calculate_loss(step)
         network.zero_grad()
         loss.backward()
-        rate_scale = calculate_rate_scale(step, step_count)
-        for kernel, momentum in zip(kernels, momenta, strict=True):
-            update_kernel(kernel, momentum, KERNEL_LEARNING_RATE * rate_scale)
-        adam.param_groups[0]["lr"] = ADAM_LEARNING_RATE * rate_scale
-        adam.step()
+        optimizer.update_parameters(task.learning_rate * calculate_rate_scale(step, run.step_count))
         losses.append(loss.item())
-        if len(losses) == CHECKPOINT_INTERVAL or step + 1 == step_count:
-            checkpoint = {
-                "network": network.state_dict(),
-                "adam": adam.state_dict(),
-                "random_state": torch.get_rng_state(),
-                "momenta": momenta,
-                "step": step + 1,
-            }
-            torch.save(checkpoint, checkpoint_path.with_suffix(".partial"))
+
+        next_step = step + 1
+        is_finished = next_step == run.step_count
+        if is_finished or next_step % AVERAGING_INTERVAL == 0:
+            run.averager.average_weights(worker_index)
+        if worker_index == 0 and (is_finished or next_step % CHECKPOINT_INTERVAL == 0):
+            state = {"network": network.state_dict(), "optimizer": optimizer.get_state()}
+            torch.save({**state, "step": next_step}, checkpoint_path.with_suffix(".partial"))
             checkpoint_path.with_suffix(".partial").replace(checkpoint_path)
-            mean_loss, elapsed_seconds = sum(losses) / len(losses), time.monotonic() - start_time
+            mean_loss, seconds = sum(losses) / len(losses), time.monotonic() - start_time
             print(
-                f"step {step + 1} of {step_count}, loss {mean_loss:.3f}, {elapsed_seconds:.0f} s",
+                f"step {next_step} of {run.step_count}, loss {mean_loss:.3f}, {seconds:.0f} s",
                 flush=True,
             )
             losses.clear()
+    if worker_index == 0:
+        export_network(network, task.output_name, task.has_variable_size, run.output_path)
 
 
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("task", choices=["classifier", "locator"])
+    parser.add_argument("task", choices=["locator", "pretraining", "fine-tuning"])
     parser.add_argument("--dataset", type=Path, required=True)
-    parser.add_argument("--checkpoint", type=Path, required=True)
-    parser.add_argument("--output", type=Path, required=True)
-    parser.add_argument("--held-out-folds", type=int, nargs="+", required=True)
+    parser.add_argument(
+        "--output", type=Path, required=True, help="ONNX file; its checkpoint is .pt"
+    )
+    parser.add_argument("--initial-checkpoint", type=Path)
+    parser.add_argument("--held-out-folds", type=int, nargs="*", default=[])
+    parser.add_argument("--workers", type=int, default=1)
     parser.add_argument("--steps", type=int, required=True)
     parser.add_argument("--seed", type=int, required=True)
     arguments = parser.parse_args()
@@ -89,10 +89,18 @@ def main() -> None:
     torch.set_num_threads(1)
     torch.set_flush_denormal(True)
     torch.manual_seed(arguments.seed)
-    task_type = ClassifierTask if arguments.task == "classifier" else LocatorTask
-    task = task_type(arguments.dataset, arguments.held_out_folds)
-    train_network(task, arguments.steps, arguments.checkpoint)
-    export_network(task.served_network, task.output_names, task.has_variable_size, arguments.output)
+    task: ClassifierTask | LocatorTask
+    if arguments.task == "locator":
+        task = LocatorTask(arguments.dataset, arguments.held_out_folds)
+    else:
+        stage = PRETRAINING if arguments.task == "pretraining" else FINE_TUNING
+        task = ClassifierTask(arguments.dataset, arguments.held_out_folds, stage)
+    if arguments.initial_checkpoint:
+        weights = torch.load(arguments.initial_checkpoint)["network"]
+        task.served_network.load_state_dict(weights, strict=False)
+    averager = WeightAverager(task.network, arguments.workers)
+    run = TrainingRun(task, averager, arguments.steps, arguments.seed, arguments.output)
+    start_processes(run_worker, (run,), arguments.workers, start_method="fork")
 
 
 if __name__ == "__main__":
