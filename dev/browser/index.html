@@ -3,6 +3,8 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <!-- The address bar holds route params, which no request may carry. -->
+    <meta name="referrer" content="origin" />
     <link rel="icon" href="data:," />
     <title>Pugmark</title>
   </head>
