@@ -75,6 +75,7 @@ body {
   width: 300px;
   max-height: 100%;
   overflow: auto;
+  overflow-wrap: anywhere;
 }
 .shell h1 {
   margin: 0;

@@ -18,6 +18,9 @@ import {
 
 /** Bounds the parsing done between two native calls, so rendering can interleave. */
 const READ_BATCH_SIZE = 100;
+/** A larger collection waits, so that its batches do not compete with the first screen. */
+const MAX_IMMEDIATE_RECORD_COUNT = 500;
+const LARGE_COLLECTION_DELAY_MS = 400;
 /** A rejected write may still have been applied, so its records count as changed. */
 const UNKNOWN_VALUE = Symbol('unknown stored value');
 
@@ -40,6 +43,11 @@ export class CollectionEngine<Value> {
     return this.queue.enqueueTask(async () => {
       const storedIds = await this.listStoredIds();
       const ids = storedIds.filter(id => !this.storedRecords.has(id));
+      if (ids.length > MAX_IMMEDIATE_RECORD_COUNT) {
+        await new Promise<void>(resolve =>
+          setTimeout(resolve, LARGE_COLLECTION_DELAY_MS),
+        );
+      }
       const records: Record<string, Value> = {};
       const quarantinedRecords: Record<string, string> = {};
       for (let start = 0; start < ids.length; start += READ_BATCH_SIZE) {
