@@ -1,4 +1,4 @@
-/** Withholds a list's off-screen rows, so a keystroke or a transition renders only the visible ones. */
+/** Defers a list's off-screen rows, so a keystroke or a transition renders only the visible ones. */
 import { useEffect, useMemo, useState } from 'react';
 
 const OFF_SCREEN_DELAY_MS = 400;

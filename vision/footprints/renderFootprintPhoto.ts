@@ -31,7 +31,7 @@ const CLEAR_IMPRESSION: ImpressionStyle = {
   unevenness: 0.25,
   hollowRatio: 0.3,
   rimRatio: 0.4,
-  crumbRatio: 0.08,
+  fineNoiseRatio: 0.08,
   compaction: 0.4,
   floorBrightness: 0.88,
 };

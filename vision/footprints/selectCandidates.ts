@@ -8,7 +8,7 @@ import type { FootprintLabel } from './modelMetadata';
 
 interface LabelNode {
   label: FootprintLabel;
-  /** Includes the children's. */
+  /** Includes the probabilities of `children`. */
   probability: number;
   children: LabelNode[];
 }
@@ -66,7 +66,7 @@ function createCandidate({
   };
 }
 
-/** `probabilities` follows `labels`. Candidates never overlap, so their confidences add up. */
+/** `probabilities` is indexed like `labels`. Candidates are disjoint, so their confidences are additive. */
 export function selectCandidates(
   labels: readonly FootprintLabel[],
   probabilities: readonly number[],

@@ -49,7 +49,7 @@ function loadTrainingData(options: TrainingOptions): {
   );
   if (footprintPhotos.length === 0) {
     throw new Error(
-      `photoDirectory must hold photos listed in print-boxes.csv, received "${photoDirectory}"`,
+      `photoDirectory must contain photos listed in print-boxes.csv, received "${photoDirectory}"`,
     );
   }
   const unlistedPhoto = footprintPhotos.find(
@@ -58,7 +58,7 @@ function loadTrainingData(options: TrainingOptions): {
   );
   if (unlistedPhoto) {
     throw new Error(
-      `label "${unlistedPhoto.label}" needs a row with forms in footprint-labels.csv`,
+      `label "${unlistedPhoto.label}" must have a row with forms in footprint-labels.csv`,
     );
   }
   const photos = [

@@ -1,4 +1,4 @@
-/** One row of chips that scrolls sideways, out to the edges of the screen. */
+/** One row of chips that scrolls horizontally across the full screen width. */
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, type ViewProps } from 'react-native';
 import { SPACING } from '../../theme/metrics';

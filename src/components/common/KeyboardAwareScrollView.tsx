@@ -36,7 +36,7 @@ export default function KeyboardAwareScrollView({
     [],
   );
 
-  /** iOS does not do this for a multiline input. An input that was out of view is left there. */
+  /** iOS does not auto-scroll to a multiline input. An input already below the viewport is ignored. */
   function scrollToFocusedInput(viewportHeight: number): void {
     const viewport = { ...viewportRef.current };
     const input = TextInput.State.currentlyFocusedInput();

@@ -8,7 +8,7 @@ import type { RouteTable } from '../types';
 export type RulerParamList = {
   Ruler: {
     observation?: Observation;
-    /** The route below that receives the size. Without it, the size goes to the journal. */
+    /** The earlier stack route that receives the measurement. When undefined, the journal receives it. */
     returnRouteName?: 'ScanResult' | 'FootprintKey';
     /** A scan keeps this photo, even when the size is measured on another. */
     scannedPhoto?: ObservationPhoto;

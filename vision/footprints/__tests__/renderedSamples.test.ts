@@ -24,7 +24,7 @@ it('renders different pixels from different seeds', () => {
   assert.notDeepEqual(renderPixels(1), renderPixels(2));
 });
 
-it('marks pads for every form and tread', () => {
+it('renders a non-empty pad mask for every form and tread', () => {
   const blankClasses = renderClasses.filter(
     renderClass =>
       renderClass.name !== 'no-print' &&

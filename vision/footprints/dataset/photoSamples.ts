@@ -118,7 +118,7 @@ export function createPhotoCrops(
     : backgroundCrops;
 }
 
-/** A close-up teaches the locator that a single toe is not a footprint. */
+/** Samples a hard negative for the locator: a close-up in which single toes appear footprint-sized. */
 function sampleCloseUp(random: Random, { x, y, side }: Square): Square {
   return {
     x: x + side * random.sampleUniform(-0.4, 0.4),

@@ -28,7 +28,7 @@ export interface TrainingPhoto extends FootprintPhoto {
   fold: number;
 }
 
-interface DatasetPlan {
+interface DatasetOptions {
   directory: string;
   contentDirectory: string;
   labels: readonly FootprintLabel[];
@@ -48,7 +48,7 @@ const BACKGROUND_CROPS_PER_NEGATIVE_PHOTO = 12;
 async function loadSourcePhotos({
   labels,
   photos,
-}: DatasetPlan): Promise<SourcePhoto[]> {
+}: DatasetOptions): Promise<SourcePhoto[]> {
   const sourcePhotos: SourcePhoto[] = [];
   for (const photo of photos) {
     sourcePhotos.push({
@@ -62,14 +62,14 @@ async function loadSourcePhotos({
 
 /** Each shard has its own seed, so its samples do not depend on which other shards exist. */
 function ensureShard(
-  plan: DatasetPlan,
+  options: DatasetOptions,
   shardName: string,
   createSamples: (random: Random) => Sample[],
 ): void {
-  const shardPath = path.join(plan.directory, shardName);
+  const shardPath = path.join(options.directory, shardName);
   if (!hasShard(shardPath)) {
     const seed = createHash('sha256')
-      .update(`${plan.seed}/${shardName}`)
+      .update(`${options.seed}/${shardName}`)
       .digest()
       .readInt32LE();
     writeShard(shardPath, createSamples(createRandom(seed)));
@@ -77,31 +77,31 @@ function ensureShard(
 }
 
 function ensureShards(
-  plan: DatasetPlan,
+  options: DatasetOptions,
   prefix: string,
   sampleCount: number,
   createSample: (random: Random) => Sample,
 ): void {
   for (let start = 0; start < sampleCount; start += SHARD_SAMPLE_COUNT) {
     const length = Math.min(SHARD_SAMPLE_COUNT, sampleCount - start);
-    ensureShard(plan, `${prefix}-${start}`, random =>
+    ensureShard(options, `${prefix}-${start}`, random =>
       Array.from({ length }, () => createSample(random)),
     );
-    plan.reportProgress(`${prefix}: ${start + length} of ${sampleCount}`);
+    options.reportProgress(`${prefix}: ${start + length} of ${sampleCount}`);
   }
 }
 
-export async function prepareDataset(plan: DatasetPlan): Promise<void> {
-  const { directory, labels, reportProgress } = plan;
+export async function prepareDataset(options: DatasetOptions): Promise<void> {
+  const { directory, labels, reportProgress } = options;
   mkdirSync(directory, { recursive: true });
   writeFileSync(
     path.join(directory, 'classes.json'),
     JSON.stringify(listClassNames(labels)),
   );
 
-  reportProgress(`Cropping ${plan.photos.length} photos`);
-  const photos = await loadSourcePhotos(plan);
-  ensureShard(plan, 'photo-crops-0', random =>
+  reportProgress(`Cropping ${options.photos.length} photos`);
+  const photos = await loadSourcePhotos(options);
+  ensureShard(options, 'photo-crops-0', random =>
     photos.flatMap(photo =>
       createPhotoCrops(
         random,
@@ -113,20 +113,20 @@ export async function prepareDataset(plan: DatasetPlan): Promise<void> {
     ),
   );
 
-  const patchRandom = createRandom(plan.seed);
+  const patchRandom = createRandom(options.seed);
   const patches = photos
     .filter(photo => photo.footprint !== null)
     .flatMap(photo =>
       extractSubstratePatches(patchRandom, photo, SUBSTRATE_PATCHES_PER_PHOTO),
     );
-  const classes = loadRenderClasses(plan.contentDirectory, labels);
-  ensureShards(plan, 'rendered-crops', plan.renderedCropCount, random =>
+  const classes = loadRenderClasses(options.contentDirectory, labels);
+  ensureShards(options, 'rendered-crops', options.renderedCropCount, random =>
     renderCrop(random, sampleRenderClass(random, classes), patches),
   );
-  ensureShards(plan, 'rendered-scenes', plan.renderedSceneCount, random =>
+  ensureShards(options, 'rendered-scenes', options.renderedSceneCount, random =>
     renderLocatorScene(random, sampleRenderClass(random, classes), patches),
   );
-  ensureShards(plan, 'photo-scenes', plan.photoSceneCount, random =>
+  ensureShards(options, 'photo-scenes', options.photoSceneCount, random =>
     createPhotoScene(random, random.sampleItem(photos)),
   );
 }

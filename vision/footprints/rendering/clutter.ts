@@ -123,7 +123,7 @@ export function scatterDebris(
   }
 }
 
-/** Lays a ruler, coin or finger at `clearance` from `center`. */
+/** Draws a ruler, coin or finger at `clearance` from `center`. */
 export function addScaleReference(
   context: RenderContext,
   surface: Surface,

@@ -23,8 +23,8 @@ export interface ImpressionStyle {
   hollowRatio: number;
   /** Height of displaced material, relative to the pads. */
   rimRatio: number;
-  /** Amplitude of crumbs on the walls and rim, relative to the pads. */
-  crumbRatio: number;
+  /** Amplitude of fine noise on the walls and rim, relative to the pads. */
+  fineNoiseRatio: number;
   /** From 0 to 1: how much of the substrate's texture the pads flatten. */
   compaction: number;
   /** Brightness of the floor, relative to the undisturbed substrate. */
@@ -57,7 +57,7 @@ export function sampleImpressionStyle(
       ? random.sampleLogUniform(0.2, 1.5)
       : 0,
     rimRatio: random.sampleLogUniform(0.05, isSnow ? 0.2 : 0.9),
-    crumbRatio: random.sampleLogUniform(0.03, 0.3),
+    fineNoiseRatio: random.sampleLogUniform(0.03, 0.3),
     compaction: random.sampleUniform(0, 0.75),
     floorBrightness: isThinLayer
       ? thinLayerBrightness
@@ -73,20 +73,21 @@ function displaceSurface(
   style: ImpressionStyle,
 ): void {
   const { random } = context;
-  const { hollowRatio, rimRatio, crumbRatio, compaction, unevenness } = style;
+  const { hollowRatio, rimRatio, fineNoiseRatio, compaction, unevenness } =
+    style;
   const nearContact = blurField(
     context,
     contact,
     footLength * random.sampleUniform(0.03, 0.07),
   );
   const wideContact = blurField(context, nearContact, footLength * 0.1);
-  const crumbs = createNoise(
+  const fineNoise = createNoise(
     context,
     footLength * random.sampleUniform(0.05, 0.16),
     2,
   );
   const softness = createNoise(context, footLength * 0.45, 2);
-  const lumps = createNoise(
+  const coarseNoise = createNoise(
     context,
     footLength * random.sampleUniform(0.2, 0.5),
     3,
@@ -96,18 +97,20 @@ function displaceSurface(
   for (let index = 0; index < height.length; index++) {
     const proximity =
       wideContact[index] *
-      (1 + unevenness * 0.6 * lumps[index] + crumbRatio * crumbs[index]);
+      (1 +
+        unevenness * 0.6 * coarseNoise[index] +
+        fineNoiseRatio * fineNoise[index]);
     const hollow = calculateSmoothStep(0.14, hollowEnd, proximity);
     const disturbance =
       calculateSmoothStep(0.02, 0.2, proximity) * (1 - 0.7 * contact[index]);
     const rim =
       (nearContact[index] + 0.2) *
       disturbance *
-      Math.max(0, 0.7 - lumps[index]);
+      Math.max(0, 0.7 - coarseNoise[index]);
     const displacement =
       rim * rimRatio +
-      crumbs[index] * disturbance * crumbRatio +
-      lumps[index] * unevenness * 0.4 * (1 - 0.6 * contact[index]) -
+      fineNoise[index] * disturbance * fineNoiseRatio +
+      coarseNoise[index] * unevenness * 0.4 * (1 - 0.6 * contact[index]) -
       (hollow * hollowRatio + depth[index]) *
         Math.max(0.1, 1 + unevenness * softness[index]);
     height[index] =
@@ -124,7 +127,7 @@ function compactFloor(
 ): void {
   const { compaction, floorBrightness } = style;
   const tintWeights = context.random.sampleItem([stamp.contact, stamp.depth]);
-  const patchiness = createNoise(context, 0.12, 3);
+  const tintNoise = createNoise(context, 0.12, 3);
   const green = albedo[1];
   const smoothGreen = blurField(context, green, 0.06);
   for (let index = 0; index < green.length; index++) {
@@ -134,7 +137,7 @@ function compactFloor(
       const tintWeight = Math.min(
         1,
         tintWeights[index] *
-          Math.max(0, 1 + style.unevenness * patchiness[index]),
+          Math.max(0, 1 + style.unevenness * tintNoise[index]),
       );
       for (const channel of albedo) {
         channel[index] =

@@ -72,14 +72,16 @@ export function createProceduralSurface(
   const grainWavelength = random.sampleUniform(1, 2.4) / size;
   const grain = createNoise(context, grainWavelength);
   const grainContrast = contrast * (material === 'sand' ? 0.13 : 0.06);
-  const stains = createNoise(context, random.sampleUniform(0.15, 0.6), 3);
+  const albedoNoise = createNoise(context, random.sampleUniform(0.15, 0.6), 3);
   const albedo = firstColor.map((value, channel) => {
     const meanValue = value + (secondColor[channel] - value) * colorMix;
     const field = new Float32Array(grain.length);
     for (let index = 0; index < field.length; index++) {
       field[index] =
         meanValue *
-        (1 + grain[index] * grainContrast + stains[index] * contrast * 0.06);
+        (1 +
+          grain[index] * grainContrast +
+          albedoNoise[index] * contrast * 0.06);
     }
     return field;
   });

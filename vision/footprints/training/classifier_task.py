@@ -71,7 +71,7 @@ class ClassifierTask:
         if stage.footprint_photo_count > 0:
             # As a buffer, the orientations are saved in each checkpoint.
             self.served_network.register_buffer("photo_orientations", self.orientations)
-        # Photos never count against a form that has none, or it would lose on every real photo.
+        # The photo loss excludes classes without photos, so that it does not suppress them.
         self.is_photographed = self.photos.class_masks.any(0)
 
     @torch.no_grad()

@@ -17,7 +17,7 @@ PADDING = 10
 VIEW_COUNT = 8
 VIEW_ANGLES = torch.arange(VIEW_COUNT) * 2 * math.pi / VIEW_COUNT
 ORIENTATION_PRIOR = torch.tensor([0.36, 0.13, 0.1, 0.055, 0.07, 0.055, 0.1, 0.13])
-"""Most people photograph a footprint with its toes up."""
+"""Prior probability of each angle in VIEW_ANGLES. Most photos have the toes up."""
 
 
 def calculate_view_scores(upright_logits: Tensor) -> Tensor:

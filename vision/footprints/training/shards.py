@@ -48,7 +48,7 @@ def load_samples(directory: Path, prefix: str, held_out_folds: list[int]) -> Sam
                 class_masks.append([name in annotation["classNames"] for name in class_names])
                 footprints.append(annotation["footprint"] or [0.0, 0.0, 0.0])
     if not planes:
-        raise ValueError(f"directory must hold {prefix} shards, received {directory}")
+        raise ValueError(f"directory must contain {prefix} shards, received {directory}")
     return Samples(planes, torch.tensor(class_masks), torch.tensor(footprints))
 
 

@@ -1,4 +1,4 @@
-"""Lets single-threaded workers train one network. Threads would stall on a busy CPU."""
+"""Averages weights across single-threaded processes. Threads stall under CPU contention."""
 
 import multiprocessing
 
