@@ -55,7 +55,7 @@ export default function WelcomeScreen(): ReactElement {
         <Notice
           icon="binoculars"
           title="Keep your distance"
-          message="Follow tracks backwards, never towards the animal, and don’t rely on an app to tell you that one is safe."
+          message="Never follow the fresh tracks of a dangerous animal, and don’t rely on an app to tell you that one is safe."
         />
       </ScrollScreen>
     </SafeAreaView>
