@@ -9,6 +9,7 @@ async function applyFilters(app, labels) {
     await app.page.getByRole('checkbox', { name, exact: true }).click();
   }
   await app.pressButton('Show animals');
+  await app.getButton('Show animals').waitFor({ state: 'detached' });
 }
 
 test.describe('acceptance check 2: filtering by carnivore and Endangered', () => {
