@@ -3,26 +3,13 @@ import { CircleLayer, FillLayer, LineLayer, ShapeSource } from '@rnmapbox/maps';
 import type { Feature, FeatureCollection, Point } from 'geojson';
 import { useMemo, type ReactElement } from 'react';
 import { extractRangeOutline } from '../domain/map/rangeOutline';
+import { createPointFeatures } from '../domain/map/tileMapData';
 import {
   LIGHT_MAP_COLORS,
   MAP_SIZES,
   RANGE_FILL_OPACITY,
 } from '../theme/mapColors';
 import type { MapContent } from '../types/deviceViews';
-import type { Coordinates } from '../types/geography';
-
-function createPointFeature(
-  { lat, lon }: Coordinates,
-  color: string,
-  radius: number,
-  markerId?: string,
-): Feature<Point> {
-  return {
-    type: 'Feature',
-    geometry: { type: 'Point', coordinates: [lon, lat] },
-    properties: { color, radius, markerId },
-  };
-}
 
 /** The position is our own point: Mapbox's location component would start its location tracking. */
 export default function MapboxLayers({
@@ -51,30 +38,16 @@ export default function MapboxLayers({
   );
 
   const points = useMemo((): FeatureCollection<Point> => {
-    const features = (markers ?? []).map(({ id, coordinates }) =>
-      id === selectedMarkerId
-        ? createPointFeature(
-            coordinates,
-            LIGHT_MAP_COLORS.selectedMarker,
-            MAP_SIZES.selectedMarkerRadius,
-            id,
-          )
-        : createPointFeature(
-            coordinates,
-            LIGHT_MAP_COLORS.marker,
-            MAP_SIZES.markerRadius,
-            id,
-          ),
-    );
-    if (userCoordinates) {
-      features.push(
-        createPointFeature(
-          userCoordinates,
-          LIGHT_MAP_COLORS.userPosition,
-          MAP_SIZES.userPositionRadius,
-        ),
-      );
-    }
+    const features = createPointFeatures({
+      markers,
+      selectedMarkerId,
+      userCoordinates,
+    }).map(feature => {
+      const { kind, markerId } = feature.properties;
+      const color = LIGHT_MAP_COLORS[kind];
+      const radius = MAP_SIZES[`${kind}Radius`];
+      return { ...feature, properties: { color, radius, markerId } };
+    });
     return { type: 'FeatureCollection', features };
   }, [markers, selectedMarkerId, userCoordinates]);
 

@@ -15,6 +15,7 @@ import {
   type ReactElement,
 } from 'react';
 import { StyleSheet } from 'react-native';
+import { clampMercatorBounds } from '../domain/map/tileMapData';
 import { MAP_SIZES } from '../theme/mapColors';
 import type { MapViewProps } from '../types/deviceViews';
 import MapboxLayers from './MapboxLayers';
@@ -23,7 +24,6 @@ interface MapboxViewProps extends MapViewProps {
   initializeMapbox: () => Promise<void>;
 }
 
-const MAX_MERCATOR_LAT = 85;
 const CAMERA_PADDING = {
   paddingTop: MAP_SIZES.boundsPadding,
   paddingRight: MAP_SIZES.boundsPadding,
@@ -47,11 +47,11 @@ function MapboxView({
     );
   }, [initializeMapbox]);
 
-  const { west, south, east, north } = content.bounds;
+  const { west, south, east, north } = clampMercatorBounds(content.bounds);
   const bounds = useMemo(
     () => ({
-      ne: [east, Math.min(north, MAX_MERCATOR_LAT)],
-      sw: [west, Math.max(south, -MAX_MERCATOR_LAT)],
+      ne: [east, north],
+      sw: [west, south],
     }),
     [west, south, east, north],
   );

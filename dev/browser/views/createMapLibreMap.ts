@@ -9,15 +9,19 @@ import maplibre, {
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { extractRangeOutline } from '../../../src/domain/map/rangeOutline';
 import {
+  clampMercatorBounds,
+  createPointFeatures,
+  type PointKind,
+} from '../../../src/domain/map/tileMapData';
+import {
   LIGHT_MAP_COLORS,
   MAP_SIZES,
   RANGE_FILL_OPACITY,
 } from '../../../src/theme/mapColors';
 import type { MapContent, MapViewProps } from '../../../src/types/deviceViews';
-import type { Coordinates, GeoBounds } from '../../../src/types/geography';
+import type { GeoBounds } from '../../../src/types/geography';
 
 type MapLayerData = Omit<MapContent, 'bounds' | 'onMarkerPress'>;
-type PointKind = 'marker' | 'userPosition' | 'selectedMarker';
 
 export interface MapLibreMap {
   setLayerData(data: MapLayerData): void;
@@ -27,7 +31,6 @@ export interface MapLibreMap {
 
 const STYLE_URL = '/mock/map/style.json';
 const SOURCE_ID = 'content';
-const MAX_MERCATOR_LAT = 85;
 const TAP_RADIUS = 14;
 
 function createPointLayer(kind: PointKind): CircleLayerSpecification {
@@ -72,34 +75,11 @@ const LAYERS: LayerSpecification[] = [
   createPointLayer('selectedMarker'),
 ];
 
-function createPointFeature(
-  kind: PointKind,
-  { lon, lat }: Coordinates,
-  markerId?: string,
-): Feature {
-  return {
-    type: 'Feature',
-    properties: { kind, markerId },
-    geometry: { type: 'Point', coordinates: [lon, lat] },
-  };
-}
-
 function createFeatureCollection({
   rangeGeometry,
-  markers = [],
-  selectedMarkerId,
-  userCoordinates,
+  ...pointContent
 }: MapLayerData): FeatureCollection {
-  const features = markers.map(({ id, coordinates }) =>
-    createPointFeature(
-      id === selectedMarkerId ? 'selectedMarker' : 'marker',
-      coordinates,
-      id,
-    ),
-  );
-  if (userCoordinates) {
-    features.push(createPointFeature('userPosition', userCoordinates));
-  }
+  const features: Feature[] = createPointFeatures(pointContent);
   if (rangeGeometry) {
     features.push(
       { type: 'Feature', properties: {}, geometry: rangeGeometry },
@@ -113,18 +93,9 @@ function createFeatureCollection({
   return { type: 'FeatureCollection', features };
 }
 
-function convertBounds({
-  west,
-  south,
-  east,
-  north,
-}: GeoBounds): LngLatBoundsLike {
-  return [
-    west,
-    Math.max(south, -MAX_MERCATOR_LAT),
-    east,
-    Math.min(north, MAX_MERCATOR_LAT),
-  ];
+function convertBounds(bounds: GeoBounds): LngLatBoundsLike {
+  const { west, south, east, north } = clampMercatorBounds(bounds);
+  return [west, south, east, north];
 }
 
 /** Call the result's setters only after `onLoad`. */
